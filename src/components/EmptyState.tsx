@@ -1,0 +1,101 @@
+import {
+  ScrollView,
+  type StyleProp,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import {createThemedStyles, radii, spacing, withAlpha} from '../theme';
+import {Button, type ButtonVariant} from './Button';
+import {Icon, type IconName} from './Icon';
+import {Mark} from './Mark';
+import {Text} from './Text';
+import type {Action} from './TextLink';
+
+const MAX_HALO_SIZE = 240;
+const HALO_TO_WINDOW_HEIGHT_RATIO = 0.26;
+
+type Props = {
+  title: string;
+  message?: string;
+  /** Replaces the grey pin. */
+  icon?: IconName;
+  action?: Action & {variant?: ButtonVariant};
+  secondaryAction?: Action;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function EmptyState({
+  title,
+  message,
+  icon,
+  action,
+  secondaryAction,
+  style,
+}: Props) {
+  const styles = useStyles();
+  const haloSize = Math.min(
+    MAX_HALO_SIZE,
+    useWindowDimensions().height * HALO_TO_WINDOW_HEIGHT_RATIO,
+  );
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      style={style}
+      contentContainerStyle={styles.content}>
+      <View style={[styles.ring, {width: haloSize, height: haloSize}]}>
+        <View style={[styles.ring, styles.innerRing]}>
+          <View style={[styles.ring, styles.innerRing]}>
+            {icon ? (
+              <Icon name={icon} size={haloSize * 0.25} color="accentText" />
+            ) : (
+              <Mark muted size={haloSize * 0.32} />
+            )}
+          </View>
+        </View>
+      </View>
+      <Text role="heading" variant="title" align="center" style={styles.title}>
+        {title}
+      </Text>
+      {message ? (
+        <Text color="textSecondary" align="center" style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
+      {action && (
+        <Button variant="secondary" {...action} style={styles.action} />
+      )}
+      {secondaryAction && <Button variant="ghost" {...secondaryAction} />}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.xxl,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xxxl,
+  },
+  ring: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: withAlpha(colors.pinOnline, 0.055),
+  },
+  innerRing: {width: '76%', height: '76%'},
+  title: {
+    maxWidth: '100%',
+    marginTop: spacing.sm,
+    fontSize: 22,
+    lineHeight: 28,
+  },
+  message: {maxWidth: '100%', paddingHorizontal: spacing.sm},
+  action: {maxWidth: '100%', marginTop: 14},
+}));

@@ -1,0 +1,65 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+
+import {spacing} from '../theme';
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  onBack: () => void;
+  backIcon?: 'chevron-left' | 'close';
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  backIcon = 'chevron-left',
+  trailing,
+  style,
+}: Props) {
+  const {t} = useTranslation();
+
+  return (
+    <View style={[styles.header, style]}>
+      <IconButton
+        icon={backIcon}
+        accessibilityLabel={t(
+          backIcon === 'close' ? 'common.close' : 'common.back',
+        )}
+        onPress={onBack}
+      />
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.md,
+  },
+  titles: {flex: 1},
+});

@@ -1,0 +1,2 @@
+export {getErrorMessage} from './errorMessage';
+export {i18n} from './i18n';

@@ -1,0 +1,80 @@
+export const darkColors = {
+  background: '#0A0D14',
+  surface: '#151922',
+  surfaceRaised: '#1E232F',
+  border: 'rgba(255, 255, 255, 0.1)',
+  fill: 'rgba(255, 255, 255, 0.09)',
+  scrim: 'rgba(0, 0, 0, 0.62)',
+  text: '#F2F4F8',
+  textSecondary: '#A3ABBA',
+  textMuted: '#868FA0',
+  accent: '#2F68EE',
+  onAccent: '#FFFFFF',
+  accentText: '#7BA5FF',
+  credit: '#F5B84B',
+  success: '#4ED394',
+  danger: '#FF8577',
+  pinOnline: '#3D7BFF',
+  pinOffline: '#69717F',
+};
+
+export type Colors = typeof darkColors;
+export type ColorName = keyof Colors;
+
+export const lightColors: Colors = {
+  background: '#F1F3F7',
+  surface: '#FFFFFF',
+  surfaceRaised: '#FFFFFF',
+  border: 'rgba(15, 23, 42, 0.1)',
+  fill: 'rgba(15, 23, 42, 0.08)',
+  scrim: 'rgba(10, 13, 20, 0.5)',
+  text: '#101624',
+  textSecondary: '#4F596B',
+  textMuted: '#636C7D',
+  accent: '#2559D6',
+  onAccent: '#FFFFFF',
+  accentText: '#2254CC',
+  credit: '#855400',
+  success: '#116B43',
+  danger: '#B3301F',
+  pinOnline: '#3D7BFF',
+  pinOffline: '#69717F',
+};
+
+export type Tone = 'accent' | 'credit' | 'success' | 'danger' | 'neutral';
+
+/** The color of text and icons drawn in each tone. */
+export const toneColorNames = {
+  accent: 'accentText',
+  credit: 'credit',
+  success: 'success',
+  danger: 'danger',
+  neutral: 'textSecondary',
+} as const satisfies Record<Tone, ColorName>;
+
+export type Tint = {backgroundColor: string; borderColor: string};
+
+/** Adds an alpha channel (0 to 1) to a `#RRGGBB` color. */
+export function withAlpha(hexColor: string, alpha: number): string {
+  const alphaByte = Math.round(alpha * 255);
+  return hexColor + alphaByte.toString(16).padStart(2, '0');
+}
+
+/** The translucent fill and outline of a `#RRGGBB` color. */
+export function getTint(hexColor: string): Tint {
+  return {
+    backgroundColor: withAlpha(hexColor, 0.12),
+    borderColor: withAlpha(hexColor, 0.3),
+  };
+}
+
+export function getToneTint(colors: Colors, tone: Tone): Tint {
+  // The pale accent text color turns grey when diluted; the pin's blue does not.
+  if (tone === 'accent') {
+    return {
+      backgroundColor: withAlpha(colors.pinOnline, 0.14),
+      borderColor: withAlpha(colors.pinOnline, 0.36),
+    };
+  }
+  return getTint(colors[toneColorNames[tone]]);
+}

@@ -1,0 +1,2 @@
+export * from './formatQuantity';
+export * from './formatTime';
