@@ -1,0 +1,53 @@
+"""Assembles the API from its routers."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from jukepin import health
+from jukepin.body_limit import BodyLimitMiddleware
+from jukepin.checkins import router as checkins
+from jukepin.error_handlers import add_error_handlers
+from jukepin.errors import (
+    BodyTooLargeError,
+    DatabaseUnavailableError,
+    InvalidRequestError,
+    MalformedBodyError,
+    describe_errors,
+)
+from jukepin.logs import RequestLogMiddleware
+from jukepin.resources import Services, open_resources
+from jukepin.settings import Settings
+
+ROUTERS = [
+    health.router,
+    checkins.router,
+]
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    @asynccontextmanager
+    async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        async with open_resources(settings, services) as resources:
+            app.state.resources = resources
+            yield
+
+    app = FastAPI(
+        title="Jukepin API",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        # The interactive pages load scripts from a CDN; /openapi.json is enough.
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses=describe_errors(
+            MalformedBodyError, BodyTooLargeError, InvalidRequestError, DatabaseUnavailableError
+        ),
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

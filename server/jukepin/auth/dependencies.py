@@ -1,0 +1,18 @@
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPBearer
+
+from jukepin.auth.sessions import PatronIdentity, authenticate_patron
+from jukepin.bearer import read_bearer_token
+from jukepin.resources import get_resources
+
+
+class PatronBearer(HTTPBearer):
+    """Authenticates the caller, and declares the scheme in the OpenAPI document."""
+
+    async def __call__(self, request: Request) -> PatronIdentity:  # type: ignore[override]
+        return await authenticate_patron(await get_resources(request), read_bearer_token(request))
+
+
+PatronDep = Annotated[PatronIdentity, Depends(PatronBearer(scheme_name="sessionToken"))]
