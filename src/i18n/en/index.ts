@@ -1,9 +1,17 @@
+import {app} from './app';
+import {auth} from './auth';
+import {browse} from './browse';
 import {common} from './common';
 import {errors} from './errors';
 import {format} from './format';
+import {profile} from './profile';
 
 export const en = {
+  app,
+  auth,
+  browse,
   common,
   errors,
   format,
+  profile,
 } as const;

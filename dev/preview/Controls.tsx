@@ -1,0 +1,107 @@
+import {StyleSheet, View} from 'react-native';
+
+import {Card, Chip, Mark, Text} from '../../src/components';
+import {spacing} from '../../src/theme';
+import {
+  DEFAULT_SETTINGS,
+  type PreviewSettings,
+  previewSettings,
+  usePreviewSettings,
+} from './settings';
+
+const METERS_PER_DEGREE_OF_LATITUDE = 111_195;
+
+/** Maps each option's label to the settings that it applies. */
+type Options = Record<string, Partial<PreviewSettings>>;
+
+function getPositionNorthOfStart(distanceM: number): Partial<PreviewSettings> {
+  return {
+    latitude:
+      DEFAULT_SETTINGS.latitude + distanceM / METERS_PER_DEGREE_OF_LATITUDE,
+    longitude: DEFAULT_SETTINGS.longitude,
+  };
+}
+
+const CONTROL_GROUPS: Record<string, Options> = {
+  Position: {
+    'By the venues': getPositionNorthOfStart(0),
+    '800 m north': getPositionNorthOfStart(800),
+    '3 km north': getPositionNorthOfStart(3_000),
+    '100 km north': getPositionNorthOfStart(100_000),
+  },
+  'Location permission': {
+    'Not asked': {locationPermission: 'prompt'},
+    Granted: {locationPermission: 'granted'},
+    Approximate: {locationPermission: 'approximate'},
+    Denied: {locationPermission: 'denied'},
+    'Services off': {locationPermission: 'servicesOff'},
+    'No signal': {locationPermission: 'timeout'},
+  },
+  Connectivity: {
+    Online: {isOnline: true},
+    Offline: {isOnline: false},
+  },
+  Appearance: {
+    Dark: {colorScheme: 'dark'},
+    Light: {colorScheme: 'light'},
+  },
+};
+
+export function Controls() {
+  const {apiUrl} = usePreviewSettings();
+
+  return (
+    <>
+      <View style={styles.header}>
+        <Mark size={40} />
+        <View>
+          <Text role="heading" variant="heading">
+            Jukepin preview
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            API at {apiUrl}
+          </Text>
+        </View>
+      </View>
+      {Object.entries(CONTROL_GROUPS).map(([title, options]) => (
+        <ControlGroup key={title} title={title} options={options} />
+      ))}
+    </>
+  );
+}
+
+function ControlGroup({title, options}: {title: string; options: Options}) {
+  const settings = usePreviewSettings();
+
+  return (
+    <Card style={styles.group}>
+      <Text variant="overline" color="textSecondary">
+        {title}
+      </Text>
+      <View role="group" aria-label={title} style={styles.options}>
+        {Object.entries(options).map(([label, changes]) => (
+          <Chip
+            key={label}
+            label={label}
+            selected={Object.entries(changes).every(
+              ([name, value]) =>
+                settings[name as keyof PreviewSettings] === value,
+            )}
+            onPress={() => previewSettings.set(changes)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.xs,
+  },
+  group: {gap: spacing.xs, paddingBottom: spacing.sm},
+  options: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+});

@@ -1,0 +1,90 @@
+import {useSyncExternalStore} from 'react';
+
+export type LocationPermission =
+  'prompt' | 'granted' | 'approximate' | 'denied' | 'servicesOff' | 'timeout';
+
+/** The state of the simulated phone, which the stand-ins read. */
+export type PreviewSettings = {
+  /** Read once, at start. */
+  apiUrl: string;
+  latitude: number;
+  longitude: number;
+  accuracyM: number;
+  locationPermission: LocationPermission;
+  isOnline: boolean;
+  /** Applies to the framed phone. A window-filling one follows the browser. */
+  colorScheme: 'dark' | 'light';
+};
+
+type SettingsStore = {
+  get(): PreviewSettings;
+  set(changes: Partial<PreviewSettings>): void;
+  subscribe(listener: () => void): () => void;
+};
+
+declare global {
+  interface Window {
+    /** The handle through which browser tests change the settings. */
+    jukepinPreview: SettingsStore;
+  }
+}
+
+const STORAGE_KEY = 'jukepin-preview-settings';
+
+// metro.config.js derives these variables from API_PORT, SEED_LATITUDE and SEED_LONGITUDE.
+export const DEFAULT_SETTINGS: PreviewSettings = {
+  apiUrl: `http://127.0.0.1:${process.env.EXPO_PUBLIC_API_PORT || 8000}`,
+  latitude: Number(process.env.EXPO_PUBLIC_SEED_LATITUDE || 51.451),
+  longitude: Number(process.env.EXPO_PUBLIC_SEED_LONGITUDE || -2.595),
+  accuracyM: 15,
+  locationPermission: 'prompt',
+  isOnline: true,
+  colorScheme: 'dark',
+};
+
+export const isInsideFrame = window.parent !== window;
+
+/** The framed phone shares the store of the page that holds the controls. */
+export const previewSettings = isInsideFrame
+  ? window.parent.jukepinPreview
+  : createSettingsStore();
+window.jukepinPreview = previewSettings;
+
+export function usePreviewSettings(): PreviewSettings {
+  return useSyncExternalStore(previewSettings.subscribe, previewSettings.get);
+}
+
+function createSettingsStore(): SettingsStore {
+  const listeners = new Set<() => void>();
+  // Session storage carries the settings across reloads and the sign-in redirect.
+  let settings: PreviewSettings = {
+    ...DEFAULT_SETTINGS,
+    ...JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}'),
+  };
+
+  const store: SettingsStore = {
+    get: () => settings,
+    set(changes) {
+      settings = {...settings, ...changes};
+      sessionStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
+      listeners.forEach(listener => listener());
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+  store.set(takeSettingsFromUrl());
+  return store;
+}
+
+/** Removes the parameters that it reads, so that a reload does not undo later changes. */
+function takeSettingsFromUrl(): Partial<PreviewSettings> {
+  const url = new URL(location.href);
+  const apiUrl = url.searchParams.get('apiUrl');
+  const settings = JSON.parse(url.searchParams.get('settings') ?? '{}');
+  url.searchParams.delete('apiUrl');
+  url.searchParams.delete('settings');
+  history.replaceState(null, '', url);
+  return {...settings, ...(apiUrl && {apiUrl})};
+}

@@ -1,0 +1,37 @@
+import {registerRootComponent} from 'expo';
+import {preventAutoHideAsync} from 'expo-splash-screen';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+
+import {App} from './App';
+import {parseApiUrl} from './src/api/url';
+import {createNativeAuthBrowser} from './src/services/native/authBrowser';
+import {createNativeConnectivity} from './src/services/native/connectivity';
+import {createNativeCrashReporter} from './src/services/native/crashReporter';
+
+// The crash reporter is created first, so that it records a failure of the lines below.
+const crashReporter = createNativeCrashReporter();
+const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL, {
+  isRelease: !__DEV__,
+});
+
+/** @type {import('./src/services').Services} */
+const services = {
+  apiUrl,
+  authBrowser: createNativeAuthBrowser(),
+  connectivity: createNativeConnectivity(apiUrl),
+  crashReporter,
+};
+
+function Root() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
+}
+
+preventAutoHideAsync();
+registerRootComponent(Root);

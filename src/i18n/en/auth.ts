@@ -1,0 +1,16 @@
+export const auth = {
+  headline: 'Pick the next song at your bar.',
+  tagline: 'Queue a track and know when it plays.',
+  register: 'Register',
+  signIn: 'Sign in',
+  signingIn: 'Signing you in…',
+  cancelledTitle: 'Sign-in cancelled',
+  cancelledMessage: 'Register or sign in whenever you’re ready.',
+  failedTitle: 'We couldn’t sign you in',
+  browserFailed: 'The sign-in page didn’t open. Check that you have a browser.',
+  expiredTitle: 'Your session expired',
+  expiredMessage: 'Sign in again. Your credits are safe.',
+  deletedTitle: 'Your account was deleted',
+  deletedMessage: 'Your profile and history are gone.',
+  offlineMessage: 'Connect to register or sign in.',
+} as const;

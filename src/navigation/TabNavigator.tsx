@@ -1,0 +1,22 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+
+import {ProfileScreen} from '../screens/profile/ProfileScreen';
+import {TabBar} from './TabBar';
+import type {TabParamList} from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}

@@ -1,0 +1,33 @@
+import {useTranslation} from 'react-i18next';
+
+import {ConfirmSheet} from '../../components';
+import {logOut} from '../../features/auth/signOutThunks';
+import {useAppDispatch} from '../../store/hooks';
+
+type Props = {
+  visible: boolean;
+  /** The venue at which the patron is checked in. */
+  venueName: string | undefined;
+  onDismiss: () => void;
+};
+
+export function LogOutSheet({visible, venueName, onDismiss}: Props) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+
+  return (
+    <ConfirmSheet
+      visible={visible}
+      icon="logout"
+      title={t('profile.logOut.title')}
+      message={
+        venueName === undefined
+          ? t('profile.logOut.message')
+          : t('profile.logOut.messageCheckedIn', {venue: venueName})
+      }
+      confirmLabel={t('profile.logOut.label')}
+      onConfirm={() => dispatch(logOut())}
+      onDismiss={onDismiss}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Records a non-fatal error. `context` names the failed subsystem. Never throws. */
+  recordError(error: unknown, context: string): void;
+}

@@ -1,0 +1,28 @@
+import {combineSlices, type UnknownAction} from '@reduxjs/toolkit';
+
+import {baseApi} from '../api/baseApi';
+import {sessionSlice, signedOut} from '../features/auth/sessionSlice';
+import {signInSlice} from '../features/auth/signInSlice';
+import {queueAttemptsSlice} from '../features/browse/queueAttemptsSlice';
+import {deviceSlice} from './deviceSlice';
+
+const combinedReducer = combineSlices(
+  baseApi,
+  deviceSlice,
+  queueAttemptsSlice,
+  sessionSlice,
+  signInSlice,
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+export function rootReducer(
+  state: Partial<RootState> | undefined,
+  action: UnknownAction,
+): RootState {
+  // The next patron on this phone must see nothing of the previous one.
+  const retainedState = signedOut.match(action)
+    ? {device: state?.device}
+    : state;
+  return combinedReducer(retainedState, action);
+}

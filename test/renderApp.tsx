@@ -1,0 +1,132 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {type InitialState, NavigationContainer} from '@react-navigation/native';
+import {act, cleanup, render} from '@testing-library/react-native';
+import type {ReactElement} from 'react';
+
+import {baseApi} from '../src/api/baseApi';
+import type {Me} from '../src/api/types';
+import {AppProviders} from '../src/AppProviders';
+import {signedIn} from '../src/features/auth/sessionSlice';
+import {navigationRef} from '../src/navigation/navigationRef';
+import {RootNavigator} from '../src/navigation/RootNavigator';
+import type {RootStackParamList, TabParamList} from '../src/navigation/types';
+import type {Services} from '../src/services';
+import {type AppStore, loadStore} from '../src/store';
+import {connectivityChanged} from '../src/store/deviceSlice';
+import {defaultRoutes} from './fakes/defaultRoutes';
+import {FakeApi, type Routes} from './fakes/FakeApi';
+import {createFakeServices, type FakeServices} from './fakes/services';
+
+export const TEST_TOKEN = 'token-1';
+
+const TAB_NAMES = ['Discover', 'Live', 'Profile'];
+
+export type TestOptions = {
+  /** The screen that is open at the start. */
+  route?: keyof RootStackParamList | keyof TabParamList;
+  params?: object;
+  /** Shorthand for the route `GET /me`. */
+  me?: Me;
+  routes?: Routes;
+  services?: Partial<Services>;
+  /** Defaults to true. */
+  isSignedIn?: boolean;
+  isOffline?: boolean;
+};
+
+const stores: AppStore[] = [];
+
+afterEach(stopApp);
+
+export function createTestServices(options: TestOptions = {}) {
+  const fakes = {...createFakeServices(), ...options.services} as FakeServices;
+  const api = new FakeApi(() => fakes.connectivity.isOnline);
+  const routes = {
+    ...defaultRoutes,
+    ...(options.me && {'GET /me': options.me}),
+    ...options.routes,
+  };
+  Object.entries(routes).forEach(([route, handler]) => api.on(route, handler));
+  if (options.isOffline) {
+    fakes.connectivity.setOnline(false);
+  }
+  return {api, services: {...fakes, httpAdapter: api.adapter}};
+}
+
+/** The real store on fake services, with no UI. */
+export async function createTestStore(options: TestOptions = {}) {
+  const {api, services} = createTestServices(options);
+  const store = await loadStore(services);
+  stores.push(store);
+  store.dispatch(connectivityChanged(services.connectivity.isOnline));
+  if (options.isSignedIn ?? true) {
+    store.dispatch(signedIn({token: TEST_TOKEN}));
+  }
+  return {api, services, store};
+}
+
+/** Renders the real navigator on the real store. */
+export function renderApp(options: TestOptions = {}) {
+  return renderInProviders(
+    <RootNavigator initialState={buildNavigationState(options)} />,
+    options,
+  );
+}
+
+/** Stops the app and starts it from storage, which alone decides whether it is signed in. */
+export async function restartApp(options: TestOptions = {}) {
+  // Stopping resets the query cache, which a killed process would not write to storage.
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  stopApp();
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(entries as [string, string][]);
+
+  return renderApp({...options, isSignedIn: false});
+}
+
+/** Renders one component on the real store. */
+export function renderWithProviders(
+  element: ReactElement,
+  options: TestOptions = {},
+) {
+  return renderInProviders(
+    <NavigationContainer>{element}</NavigationContainer>,
+    options,
+  );
+}
+
+export function getCurrentRoute() {
+  return navigationRef.getCurrentRoute();
+}
+
+async function renderInProviders(element: ReactElement, options: TestOptions) {
+  const context = await createTestStore(options);
+  render(
+    <AppProviders services={context.services} store={context.store}>
+      {element}
+    </AppProviders>,
+  );
+  // Lets the requests that the first render sent settle inside act.
+  await act(async () => {});
+  return context;
+}
+
+function buildNavigationState({
+  route,
+  params,
+}: TestOptions): InitialState | undefined {
+  if (route === undefined || route === 'Tabs' || route === 'Welcome') {
+    return undefined;
+  }
+  return TAB_NAMES.includes(route)
+    ? {routes: [{name: 'Tabs', params: {screen: route}}]}
+    : {routes: [{name: 'Tabs'}, {name: route, params}]};
+}
+
+/** Resetting the query cache cancels its timers. */
+function stopApp() {
+  cleanup();
+  stores.splice(0).forEach(store => {
+    store.dispatch(baseApi.util.resetApiState());
+  });
+}
