@@ -10,6 +10,7 @@ import {parseApiUrl} from './src/api/url';
 import {createNativeAuthBrowser} from './src/services/native/authBrowser';
 import {createNativeConnectivity} from './src/services/native/connectivity';
 import {createNativeCrashReporter} from './src/services/native/crashReporter';
+import {createNativeSocket} from './src/services/native/socket';
 
 // The crash reporter is created first, so that it records a failure of the lines below.
 const crashReporter = createNativeCrashReporter();
@@ -23,6 +24,7 @@ const services = {
   authBrowser: createNativeAuthBrowser(),
   connectivity: createNativeConnectivity(apiUrl),
   crashReporter,
+  createSocket: createNativeSocket,
 };
 
 function Root() {

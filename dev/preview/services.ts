@@ -2,6 +2,7 @@ import type {Services} from '../../src/services';
 import {previewAuthBrowser} from './authBrowser';
 import {createPreviewConnectivity, previewHttpAdapter} from './network';
 import {previewSettings} from './settings';
+import {createPreviewSocket} from './socket';
 
 const {apiUrl} = previewSettings.get();
 
@@ -13,5 +14,6 @@ export const previewServices: Services = {
     recordError: (error, context) =>
       console.info(`Crash report (${context}):`, error),
   },
+  createSocket: createPreviewSocket,
   httpAdapter: previewHttpAdapter,
 };

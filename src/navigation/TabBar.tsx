@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Icon, type IconName, PressableScale, Text} from '../components';
+import {MiniPlayer} from '../screens/live/MiniPlayer';
 import {createThemedStyles, spacing} from '../theme';
 import type {TabParamList} from './types';
 
@@ -34,6 +35,9 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
 
   return (
     <View style={styles.container}>
+      {state.routes[state.index]?.name !== 'Live' && (
+        <MiniPlayer onPress={() => navigation.navigate('Live')} />
+      )}
       <View
         role="tablist"
         style={[styles.tabList, {paddingBottom: insets.bottom}]}>

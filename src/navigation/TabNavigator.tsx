@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 
+import {LiveScreen} from '../screens/live/LiveScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
 import {TabBar} from './TabBar';
 import type {TabParamList} from './types';
@@ -12,6 +13,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+      <Tab.Screen name="Live" component={LiveScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

@@ -3,6 +3,7 @@ import type {AxiosAdapter} from 'axios';
 import type {AuthBrowser} from './authBrowser';
 import type {Connectivity} from './connectivity';
 import type {CrashReporter} from './crashReporter';
+import type {CreateSocket} from './socket';
 
 /** Everything that the app needs from outside JavaScript. The entry point supplies it. */
 export type Services = {
@@ -11,6 +12,7 @@ export type Services = {
   authBrowser: AuthBrowser;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
+  createSocket: CreateSocket;
   /** Defaults to the platform's XMLHttpRequest. */
   httpAdapter?: AxiosAdapter;
 };

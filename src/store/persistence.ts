@@ -5,10 +5,10 @@ import type {CrashReporter} from '../services/crashReporter';
 import type {RootState} from './rootReducer';
 
 /** Slices that are stored whole. */
-const PERSISTED_SLICES: (keyof RootState)[] = ['session'];
+const PERSISTED_SLICES: (keyof RootState)[] = ['activity', 'session'];
 
 /** Query endpoints whose newest cache entry is stored. */
-const PERSISTED_ENDPOINTS: string[] = ['getMe'];
+const PERSISTED_ENDPOINTS: string[] = ['getLive', 'getMe'];
 
 /** Increment the version when the shape of a stored value changes. */
 const STORAGE_KEY_PREFIX = 'jukepin:v1:';

@@ -4,10 +4,14 @@ import {baseApi} from '../api/baseApi';
 import {sessionSlice, signedOut} from '../features/auth/sessionSlice';
 import {signInSlice} from '../features/auth/signInSlice';
 import {queueAttemptsSlice} from '../features/browse/queueAttemptsSlice';
+import {activitySlice} from '../features/live/activitySlice';
+import {connectionSlice} from '../features/live/connectionSlice';
 import {deviceSlice} from './deviceSlice';
 
 const combinedReducer = combineSlices(
+  activitySlice,
   baseApi,
+  connectionSlice,
   deviceSlice,
   queueAttemptsSlice,
   sessionSlice,

@@ -2,14 +2,18 @@ import type {Services} from '../../src/services';
 import {FakeAuthBrowser} from './FakeAuthBrowser';
 import {FakeConnectivity} from './FakeConnectivity';
 import {FakeCrashReporter} from './FakeCrashReporter';
+import {FakeSocketServer} from './socket';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
 export function createFakeServices() {
+  const socketServer = new FakeSocketServer();
   return {
     apiUrl: 'https://api.jukepin.test',
     authBrowser: new FakeAuthBrowser(),
     connectivity: new FakeConnectivity(),
     crashReporter: new FakeCrashReporter(),
-  } satisfies Services;
+    createSocket: socketServer.createSocket,
+    socketServer,
+  } satisfies Services & {socketServer: FakeSocketServer};
 }

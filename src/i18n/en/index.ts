@@ -4,6 +4,7 @@ import {browse} from './browse';
 import {common} from './common';
 import {errors} from './errors';
 import {format} from './format';
+import {live} from './live';
 import {profile} from './profile';
 
 export const en = {
@@ -13,5 +14,6 @@ export const en = {
   common,
   errors,
   format,
+  live,
   profile,
 } as const;

@@ -1,0 +1,43 @@
+import {useCallback, useEffect} from 'react';
+
+import {selectIsForeground} from '../../store/deviceSlice';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {announcementDismissed, selectAnnouncements} from './activitySlice';
+import type {Announcement} from './announcements';
+
+const DISPLAY_DURATIONS_MS: Record<Announcement['kind'], number> = {
+  playing: 6_000,
+  played: 6_000,
+  rejected: 10_000,
+  venueOffline: 10_000,
+  checkInExpired: 10_000,
+};
+
+/** Returns the announcement to show now, and dismisses it after its time in the foreground. */
+export function useAnnouncement(): {
+  announcement: Announcement | undefined;
+  dismiss: () => void;
+} {
+  const dispatch = useAppDispatch();
+  const announcement = useAppSelector(state =>
+    selectIsForeground(state) ? selectAnnouncements(state)[0] : undefined,
+  );
+
+  const dismiss = useCallback(() => {
+    if (announcement) {
+      dispatch(announcementDismissed(announcement.id));
+    }
+  }, [announcement, dispatch]);
+
+  useEffect(() => {
+    if (announcement) {
+      const timer = setTimeout(
+        dismiss,
+        DISPLAY_DURATIONS_MS[announcement.kind],
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [announcement, dismiss]);
+
+  return {announcement, dismiss};
+}

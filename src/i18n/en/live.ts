@@ -1,0 +1,82 @@
+export const live = {
+  checkedIn: 'Checked in',
+  browse: 'Browse music',
+  loadFailedTitle: 'We couldn’t load the queue',
+  notCheckedIn: {
+    title: 'You’re not checked in',
+    message:
+      'Check in at a venue to see what’s playing and pick the next track.',
+    action: 'Find a venue',
+  },
+  nowPlaying: {
+    status: {
+      playing: 'Now playing',
+      idle: 'On air',
+      updating: 'Updating',
+      stale: 'Last heard',
+    },
+    progress: 'Track progress',
+    progressValue: '{{elapsed}} of {{duration}}',
+    remaining: '-{{duration}}',
+  },
+  betweenTracks: {
+    title: 'Between tracks',
+    message: 'The next one is about to start.',
+    emptyMessage: 'The next one could be yours.',
+  },
+  upNext: {
+    title: 'Up next',
+    titleWithCount: 'Up next · {{total}}',
+    own: 'Yours',
+    wait: 'Plays in {{wait}}',
+    emptyTitle: 'Nothing queued yet',
+    emptyMessage: 'Pick a track and it plays next.',
+    ownPosition: 'Your track is no. {{position}} and plays in {{wait}}',
+  },
+  stale: {
+    reconnectingTitle: 'Reconnecting…',
+    message: 'Last updated {{time}}. This may be out of date.',
+    noSnapshotMessage: 'The queue loads as soon as you’re back online.',
+  },
+  checkOut: {
+    action: 'Check out',
+    title: 'Check out of {{venueName}}?',
+    message: 'You can check in again while you’re nearby.',
+    pendingMessage_one: 'Your track stays in the queue and will still play.',
+    pendingMessage_other:
+      'Your {{count}} tracks stay in the queue and will still play.',
+    cancel: 'Stay checked in',
+  },
+  venueOffline: {
+    title: '{{venueName}} went offline',
+    message: 'The music has stopped there, so you’ve been checked out.',
+    cancelled_one: 'Your request didn’t play.',
+    cancelled_other: '{{count}} of your requests didn’t play.',
+  },
+  checkInExpired: {
+    title: 'Your check-in expired',
+    message: 'Check-ins last 4 hours. Still at {{venueName}}?',
+    action: 'Check in again',
+  },
+  findAnotherVenue: 'Find another venue',
+  refunded_one: '{{count}} credit refunded',
+  refunded_other: '{{count}} credits refunded',
+  announcements: {
+    playingTitle: 'Your track is playing',
+    playedTitle_one: 'Your track played',
+    playedTitle_other: '{{count}} of your tracks played',
+    trackAtVenue: '{{title}} at {{venueName}}',
+    rejectedTitle_one: '{{title}} won’t play',
+    rejectedTitle_other: '{{count}} of your tracks won’t play',
+    reason: 'Reason: {{reason}}',
+    noReason: 'The venue skipped it',
+  },
+  miniPlayer: {
+    label: '{{title}}. {{detail}}',
+    hint: 'Opens the live queue',
+    artistAtVenue: '{{artist}} · {{venueName}}',
+    ownPlaying: 'Your pick, on now at {{venueName}}',
+    ownWait: 'Your track plays in {{wait}}',
+    stale: 'Last heard at {{venueName}}',
+  },
+} as const;
