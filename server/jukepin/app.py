@@ -6,8 +6,11 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from jukepin import health
+from jukepin.accounts import router as accounts
+from jukepin.auth import router as auth
 from jukepin.body_limit import BodyLimitMiddleware
 from jukepin.checkins import router as checkins
+from jukepin.credits import router as credits
 from jukepin.error_handlers import add_error_handlers
 from jukepin.errors import (
     BodyTooLargeError,
@@ -17,12 +20,17 @@ from jukepin.errors import (
     describe_errors,
 )
 from jukepin.logs import RequestLogMiddleware
+from jukepin.pages import router as pages
 from jukepin.resources import Services, open_resources
 from jukepin.settings import Settings
 
 ROUTERS = [
     health.router,
+    pages.router,
+    auth.router,
+    accounts.router,
     checkins.router,
+    credits.router,
 ]
 
 
@@ -50,4 +58,5 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", pages.static_files)
     return app

@@ -21,6 +21,8 @@ from starlette.requests import HTTPConnection
 from jukepin.broker import REDIS_TIMEOUT_SEC, create_task_sender
 from jukepin.database import create_engine
 from jukepin.events import PendingEffects, format_channel_name, get_pending_effects
+from jukepin.passwords import PasswordHasher
+from jukepin.rate_limits import RateLimiter
 from jukepin.settings import Settings
 
 if TYPE_CHECKING:
@@ -50,6 +52,8 @@ class Resources:
         )
         # Leaves most of the connection pool to patrons, however many players are syncing.
         self.library_write_semaphore = asyncio.Semaphore(max(1, settings.database_pool_size // 5))
+        self.rate_limiter = RateLimiter(settings, self.redis)
+        self.password_hasher = PasswordHasher(settings)
         self._task_sender = create_task_sender(settings)
         self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")

@@ -1,11 +1,21 @@
 """Configuration, read from the environment."""
 
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, FilePath, SecretStr
+import limits
+from pydantic import AfterValidator, Field, FilePath, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+def validate_rate(rate: str) -> str:
+    limits.parse(rate)
+    return rate
+
+
+Rate = Annotated[str, AfterValidator(validate_rate)]
+"""A rate limit in the notation of the `limits` library, such as "10 per 15 minutes"."""
 
 
 class ConnectionSettings(BaseSettings):
@@ -26,6 +36,25 @@ class Settings(ConnectionSettings):
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     artwork_directory: Path = Path("var/artwork")
     socket_ping_interval_sec: float = Field(default=10, gt=0, le=10)
+
+    auth_redirect_uris: list[str] = ["app.jukepin://auth/callback"]
+    password_hash_rounds: int = Field(default=12, ge=4, le=31)
+    password_hash_concurrency: int = Field(default=1, ge=1)
+    password_hash_max_pending: int = Field(default=100, ge=1)
+    reset_code_max_attempts: int = Field(default=5, ge=1)
+    rate_limit_per_email_and_ip: Rate = "10 per 15 minutes"
+    rate_limit_per_email: Rate = "100 per hour"
+    rate_limit_forms_per_ip: Rate = "600 per 10 minutes"
+    rate_limit_patron_writes: Rate = "120 per minute"
+
+    smtp_host: str = "localhost"
+    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_sender: str = "Jukepin <no-reply@localhost>"
+    operator_name: str = "Jukepin"
+    operator_email: str | None = None
 
     default_currency: str = Field(default="USD", pattern=r"^[A-Z]{3}$")
     app_store_app_id: int | None = Field(default=None, gt=0)

@@ -8,12 +8,14 @@ from jukepin.resources import Services
 from jukepin.settings import Settings
 
 TASK_MODULES = [
+    "jukepin.auth.tasks",
     "jukepin.checkins.tasks",
     "jukepin.credits.tasks",
     "jukepin.player.tasks",
 ]
 
 INTERVAL_SEC_BY_TASK = {
+    "auth.delete_expired": 600,
     "checkins.end_expired": 60,
     "credits.consume_purchases": 300,
     "credits.refund_voided_purchases": 3600,
