@@ -11,6 +11,7 @@ from jukepin.auth import router as auth
 from jukepin.body_limit import BodyLimitMiddleware
 from jukepin.checkins import router as checkins
 from jukepin.credits import router as credits
+from jukepin.discovery import router as discovery
 from jukepin.error_handlers import add_error_handlers
 from jukepin.errors import (
     BodyTooLargeError,
@@ -19,8 +20,14 @@ from jukepin.errors import (
     MalformedBodyError,
     describe_errors,
 )
+from jukepin.live import router as live
+from jukepin.live.hub import run_event_hub
 from jukepin.logs import RequestLogMiddleware
 from jukepin.pages import router as pages
+from jukepin.places import router as places
+from jukepin.player import queue_router as player_queue
+from jukepin.player import venue_router as player_venue
+from jukepin.queue import router as queue
 from jukepin.resources import Services, open_resources
 from jukepin.settings import Settings
 
@@ -29,7 +36,13 @@ ROUTERS = [
     pages.router,
     auth.router,
     accounts.router,
+    discovery.router,
+    places.router,
     checkins.router,
+    live.router,
+    queue.router,
+    player_venue.router,
+    player_queue.router,
     credits.router,
 ]
 
@@ -37,8 +50,9 @@ ROUTERS = [
 def create_app(settings: Settings, services: Services) -> FastAPI:
     @asynccontextmanager
     async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
-        async with open_resources(settings, services) as resources:
+        async with open_resources(settings, services) as resources, run_event_hub(resources) as hub:
             app.state.resources = resources
+            app.state.hub = hub
             yield
 
     app = FastAPI(
@@ -48,6 +62,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         # The interactive pages load scripts from a CDN; /openapi.json is enough.
         docs_url=None,
         redoc_url=None,
+        webhooks=live.event_documentation,
         generate_unique_id_function=lambda route: route.name,
         responses=describe_errors(
             MalformedBodyError, BodyTooLargeError, InvalidRequestError, DatabaseUnavailableError

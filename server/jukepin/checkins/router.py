@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from jukepin.auth.dependencies import PatronDep
+from jukepin.auth.dependencies import PatronDep, PatronWriteLimit
 from jukepin.checkins import service
 from jukepin.checkins.errors import DistanceExceededError
 from jukepin.checkins.models import EndReason
@@ -8,10 +8,15 @@ from jukepin.checkins.schemas import CheckIn, CheckInCreate
 from jukepin.errors import UnauthorizedError, describe_errors
 from jukepin.geo import Coordinates
 from jukepin.patrons.service import lock_patron
+from jukepin.rate_limits import RateLimitedError
 from jukepin.resources import ResourcesDep
 from jukepin.venues.errors import VenueNotFoundError, VenueOfflineError
 
-router = APIRouter(tags=["check-ins"], responses=describe_errors(UnauthorizedError))
+router = APIRouter(
+    tags=["check-ins"],
+    dependencies=[PatronWriteLimit],
+    responses=describe_errors(UnauthorizedError, RateLimitedError),
+)
 
 
 @router.post(

@@ -1,0 +1,40 @@
+"""Runs an operator command's use case, and reports its expected failures in one line."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from typing import NoReturn, TypeVar
+
+import typer
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from jukepin.connections import Connections
+from jukepin.errors import ApiError
+from jukepin.settings import ConnectionSettings
+
+ResultT = TypeVar("ResultT")
+
+
+def exit_with_error(message: str) -> NoReturn:
+    typer.echo(message, err=True)
+    raise typer.Exit(2)
+
+
+def run_command(use_case: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
+    async def run_in_transaction() -> ResultT:
+        connections = Connections(ConnectionSettings())
+        try:
+            async with connections.transaction() as session:
+                return await use_case(session)
+        finally:
+            await connections.close()
+
+    try:
+        return asyncio.run(run_in_transaction())
+    except ValidationError as error:
+        exit_with_error("; ".join(f"{item['loc'][0]}: {item['msg']}" for item in error.errors()))
+    except ApiError as error:
+        exit_with_error(error.message)
+    except OperationalError as error:
+        exit_with_error(f"DATABASE_URL: {str(error.orig).splitlines()[0]}")
