@@ -3,9 +3,10 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.security import HTTPBearer
 
+from jukepin.auth.quotas import build_patron_write_quota
 from jukepin.auth.sessions import PatronIdentity, authenticate_patron
 from jukepin.bearer import read_bearer_token
-from jukepin.resources import get_resources
+from jukepin.resources import ResourcesDep, get_resources
 
 
 class PatronBearer(HTTPBearer):
@@ -16,3 +17,12 @@ class PatronBearer(HTTPBearer):
 
 
 PatronDep = Annotated[PatronIdentity, Depends(PatronBearer(scheme_name="sessionToken"))]
+
+
+async def limit_patron_writes(caller: PatronDep, resources: ResourcesDep) -> None:
+    quota = build_patron_write_quota(resources.settings, caller.patron_id)
+    await resources.rate_limiter.consume_quota(quota)
+
+
+PatronWriteLimit = Depends(limit_patron_writes)
+"""For the `dependencies` of every patron route that writes, except POST /queue."""

@@ -5,12 +5,13 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jukepin.auth.models import AuthSession
 from jukepin.clock import get_now
 from jukepin.errors import UnauthorizedError
+from jukepin.events import format_patron_topic, request_socket_recheck
 from jukepin.patrons.models import Patron
 from jukepin.resources import Resources
 from jukepin.settings import Settings
@@ -27,6 +28,10 @@ class PatronIdentity:
     session_id: UUID
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.session_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def create_session_token(session: AsyncSession, settings: Settings, patron: Patron) -> str:
     """Add a session for `patron`, whose row must already be flushed, and return its token."""
     auth_session = AuthSession(
@@ -38,14 +43,14 @@ def create_session_token(session: AsyncSession, settings: Settings, patron: Patr
         "sid": str(auth_session.id),
         "exp": auth_session.expires_at,
     }
-    return jwt.encode(claims, settings.session_secret.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
 
 
 async def authenticate_patron(resources: Resources, token: str) -> PatronIdentity:
     try:
         claims = jwt.decode(
             token,
-            resources.settings.session_secret.get_secret_value(),
+            load_signing_key(resources.settings),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["sub", "sid", "exp"]},
         )
@@ -58,3 +63,13 @@ async def authenticate_patron(resources: Resources, token: str) -> PatronIdentit
     if patron_id is None:
         raise UnauthorizedError
     return PatronIdentity(patron_id, session_id)
+
+
+async def revoke_session(session: AsyncSession, identity: PatronIdentity) -> None:
+    await session.execute(delete(AuthSession).where(AuthSession.id == identity.session_id))
+    request_socket_recheck(session, format_patron_topic(identity.patron_id))
+
+
+async def revoke_patron_sessions(session: AsyncSession, patron_id: UUID) -> None:
+    await session.execute(delete(AuthSession).where(AuthSession.patron_id == patron_id))
+    request_socket_recheck(session, format_patron_topic(patron_id))

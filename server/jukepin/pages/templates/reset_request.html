@@ -1,0 +1,14 @@
+{% extends "base.html" %}
+{% import "components.html" as ui with context %}
+{% block title %}Reset your password{% endblock %}
+
+{% block content %}
+{% call ui.header(self.title(), overline="Step 1 of 3") %}Enter your account’s e-mail and we’ll send you a code.{% endcall %}
+{% call ui.form("/auth/password-reset") %}
+  {{ ui.email_field() }}
+  <button class="button">Send code</button>
+{% endcall %}
+{% if authorization_query %}
+<p class="alternative">Remembered it? <a href="/auth/sign-in{{ authorization_query }}">Sign in</a></p>
+{% endif %}
+{% endblock %}
