@@ -1,0 +1,15 @@
+import {expect} from '@playwright/test';
+
+import {getInboxUrl} from './addresses';
+
+export type ReceivedMail = {subject: string; text: string; html: string};
+
+/** Returns the newest mail to `address` once the SMTP sink has one. */
+export async function waitForMail(address: string): Promise<ReceivedMail> {
+  const url = `${getInboxUrl()}/messages?to=${encodeURIComponent(address)}`;
+  const listMessages = async (): Promise<ReceivedMail[]> =>
+    (await fetch(url)).json();
+
+  await expect.poll(listMessages).not.toEqual([]);
+  return (await listMessages()).at(-1)!;
+}
