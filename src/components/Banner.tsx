@@ -20,6 +20,8 @@ export type BannerProps = {
   tone: BannerTone;
   title: string;
   message?: string;
+  /** Truncates a message that quotes a name of any length. */
+  messageLineCount?: number;
   icon?: IconName;
   action?: Action;
   onDismiss?: () => void;
@@ -37,6 +39,7 @@ export function Banner({
   tone,
   title,
   message,
+  messageLineCount,
   icon,
   action,
   onDismiss,
@@ -56,7 +59,10 @@ export function Banner({
             {title}
           </Text>
           {message ? (
-            <Text variant="caption" weight="medium">
+            <Text
+              variant="caption"
+              weight="medium"
+              numberOfLines={messageLineCount}>
               {message}
             </Text>
           ) : null}

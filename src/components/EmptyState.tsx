@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {
   ScrollView,
   type StyleProp,
@@ -23,6 +24,8 @@ type Props = {
   icon?: IconName;
   action?: Action & {variant?: ButtonVariant};
   secondaryAction?: Action;
+  /** Details, drawn between the message and the actions. */
+  children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -32,6 +35,7 @@ export function EmptyState({
   icon,
   action,
   secondaryAction,
+  children,
   style,
 }: Props) {
   const styles = useStyles();
@@ -65,6 +69,7 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
+      {children}
       {action && (
         <Button variant="secondary" {...action} style={styles.action} />
       )}

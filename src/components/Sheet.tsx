@@ -50,6 +50,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
+  const wasVisibleRef = useRef(false);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const {backdropOpacity, dragGesture, slideTo, translateY} = useSheetMotion(
@@ -67,11 +68,12 @@ export function Sheet({
   );
 
   useEffect(() => {
-    if (!visible) {
-      return;
+    if (visible) {
+      openSheet();
+    } else if (wasVisibleRef.current) {
+      closeSheet();
     }
-    openSheet();
-    return () => closeSheet();
+    wasVisibleRef.current = visible;
   }, [visible]);
 
   function requestDismiss(): void {

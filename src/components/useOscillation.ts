@@ -1,18 +1,28 @@
-import {useEffect, useState} from 'react';
-import {Animated, Easing} from 'react-native';
+import {useEffect, useState, useSyncExternalStore} from 'react';
+import {Animated, AppState, Easing} from 'react-native';
 
 import {useReducedMotion} from './useReducedMotion';
 
-/** Moves from 0 to 1 and back until paused. Stays at 0 under reduced motion. */
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** Moves from 0 to 1 and back, except when paused, in the background or under reduced motion. */
 export function useOscillation(
   periodMs: number,
   isPaused = false,
 ): Animated.Value {
   const [value] = useState(() => new Animated.Value(0));
   const isReducedMotion = useReducedMotion();
+  const isInBackground = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState === 'background',
+  );
+  const isRunning = !isPaused && !isReducedMotion && !isInBackground;
 
   useEffect(() => {
-    if (isPaused || isReducedMotion) {
+    if (!isRunning) {
       return;
     }
     const halfPeriod = {
@@ -29,7 +39,7 @@ export function useOscillation(
     );
     animation.start();
     return () => animation.stop();
-  }, [isPaused, isReducedMotion, periodMs, value]);
+  }, [isRunning, periodMs, value]);
 
   return value;
 }

@@ -8,6 +8,7 @@ import {WelcomeScreen} from '../screens/auth/WelcomeScreen';
 import {BrowseScreen} from '../screens/browse/BrowseScreen';
 import {PurchaseHistoryScreen} from '../screens/profile/PurchaseHistoryScreen';
 import {RequestHistoryScreen} from '../screens/profile/RequestHistoryScreen';
+import {VenueScreen} from '../screens/venue/VenueScreen';
 import {useAppSelector} from '../store/hooks';
 import {navigationRef} from './navigationRef';
 import {SessionHost} from './SessionHost';
@@ -36,6 +37,7 @@ export function RootNavigator({initialState}: {initialState?: InitialState}) {
         {isSignedIn ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Venue" component={VenueScreen} />
             <Stack.Screen name="Browse" component={BrowseScreen} />
             <Stack.Screen
               name="RequestHistory"

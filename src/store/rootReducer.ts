@@ -6,6 +6,8 @@ import {signInSlice} from '../features/auth/signInSlice';
 import {queueAttemptsSlice} from '../features/browse/queueAttemptsSlice';
 import {activitySlice} from '../features/live/activitySlice';
 import {connectionSlice} from '../features/live/connectionSlice';
+import {discoverSlice} from '../features/discover/discoverSlice';
+import {locationSlice} from '../features/discover/locationSlice';
 import {deviceSlice} from './deviceSlice';
 
 const combinedReducer = combineSlices(
@@ -13,6 +15,8 @@ const combinedReducer = combineSlices(
   baseApi,
   connectionSlice,
   deviceSlice,
+  discoverSlice,
+  locationSlice,
   queueAttemptsSlice,
   sessionSlice,
   signInSlice,
