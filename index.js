@@ -10,6 +10,8 @@ import {parseApiUrl} from './src/api/url';
 import {createNativeAuthBrowser} from './src/services/native/authBrowser';
 import {createNativeConnectivity} from './src/services/native/connectivity';
 import {createNativeCrashReporter} from './src/services/native/crashReporter';
+import {createNativeLocation} from './src/services/native/location';
+import {createNativeMapView} from './src/services/native/map';
 import {createNativeSocket} from './src/services/native/socket';
 
 // The crash reporter is created first, so that it records a failure of the lines below.
@@ -24,6 +26,8 @@ const services = {
   authBrowser: createNativeAuthBrowser(),
   connectivity: createNativeConnectivity(apiUrl),
   crashReporter,
+  location: createNativeLocation(),
+  MapView: createNativeMapView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
   createSocket: createNativeSocket,
 };
 

@@ -1,5 +1,7 @@
 import type {Services} from '../../src/services';
 import {previewAuthBrowser} from './authBrowser';
+import {previewLocation} from './location';
+import {PreviewMapView} from './map/PreviewMapView';
 import {createPreviewConnectivity, previewHttpAdapter} from './network';
 import {previewSettings} from './settings';
 import {createPreviewSocket} from './socket';
@@ -16,4 +18,6 @@ export const previewServices: Services = {
   },
   createSocket: createPreviewSocket,
   httpAdapter: previewHttpAdapter,
+  location: previewLocation,
+  MapView: PreviewMapView,
 };

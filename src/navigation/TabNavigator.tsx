@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 
 import {LiveScreen} from '../screens/live/LiveScreen';
+import {DiscoverScreen} from '../screens/discover/DiscoverScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
 import {TabBar} from './TabBar';
 import type {TabParamList} from './types';
@@ -13,6 +14,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+      <Tab.Screen name="Discover" component={DiscoverScreen} />
       <Tab.Screen name="Live" component={LiveScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>

@@ -3,6 +3,8 @@ import type {AxiosAdapter} from 'axios';
 import type {AuthBrowser} from './authBrowser';
 import type {Connectivity} from './connectivity';
 import type {CrashReporter} from './crashReporter';
+import type {LocationService} from './location';
+import type {MapViewComponent} from './map';
 import type {CreateSocket} from './socket';
 
 /** Everything that the app needs from outside JavaScript. The entry point supplies it. */
@@ -15,4 +17,7 @@ export type Services = {
   createSocket: CreateSocket;
   /** Defaults to the platform's XMLHttpRequest. */
   httpAdapter?: AxiosAdapter;
+  location: LocationService;
+  /** Null when no map provider is configured. */
+  MapView: MapViewComponent | null;
 };

@@ -2,6 +2,8 @@ import type {Services} from '../../src/services';
 import {FakeAuthBrowser} from './FakeAuthBrowser';
 import {FakeConnectivity} from './FakeConnectivity';
 import {FakeCrashReporter} from './FakeCrashReporter';
+import {FakeLocation} from './FakeLocation';
+import {FakeMapView} from './FakeMapView';
 import {FakeSocketServer} from './socket';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -13,6 +15,8 @@ export function createFakeServices() {
     authBrowser: new FakeAuthBrowser(),
     connectivity: new FakeConnectivity(),
     crashReporter: new FakeCrashReporter(),
+    location: new FakeLocation(),
+    MapView: FakeMapView,
     createSocket: socketServer.createSocket,
     socketServer,
   } satisfies Services & {socketServer: FakeSocketServer};

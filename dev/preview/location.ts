@@ -1,0 +1,41 @@
+import type {LocationService} from '../../src/services/location';
+import {previewSettings} from './settings';
+
+const APPROXIMATE_ACCURACY_M = 2_000;
+
+function grantPermission() {
+  previewSettings.set({locationPermission: 'granted'});
+}
+
+/** Reports the controls' position. Its dialog and Settings always grant access. */
+export const previewLocation: LocationService = {
+  async hasRequestedPermission() {
+    return previewSettings.get().locationPermission !== 'prompt';
+  },
+
+  async requestPermission() {
+    if (previewSettings.get().locationPermission === 'prompt') {
+      grantPermission();
+    }
+  },
+
+  async getPosition() {
+    const {latitude, longitude, accuracyM, locationPermission} =
+      previewSettings.get();
+    const coordinates = {lat: latitude, lng: longitude};
+    switch (locationPermission) {
+      case 'granted':
+        return {position: {...coordinates, accuracyM}};
+      case 'approximate':
+        return {position: {...coordinates, accuracyM: APPROXIMATE_ACCURACY_M}};
+      case 'prompt':
+        return {failure: 'denied'};
+      default:
+        return {failure: locationPermission};
+    }
+  },
+
+  async openSettings() {
+    grantPermission();
+  },
+};

@@ -1,0 +1,120 @@
+import {isSameDay} from 'date-fns';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Banner, Button} from '../../components';
+import {requestPosition} from '../../features/discover/locationSlice';
+import type {Discover} from '../../features/discover/useDiscover';
+import {useServices} from '../../services/context';
+import {useAppDispatch} from '../../store/hooks';
+import {spacing} from '../../theme';
+import {formatClockTime, formatPastTime} from '../../utils/format';
+
+type Props = {discover: Discover};
+
+function StaleBanner({discover, staleSinceMs}: Props & {staleSinceMs: number}) {
+  const {t} = useTranslation();
+  const {isOffline, refresh} = discover.areaVenues;
+  const {nowMs} = discover.summaryContext;
+  const time = isSameDay(staleSinceMs, nowMs)
+    ? formatClockTime(staleSinceMs)
+    : formatPastTime(staleSinceMs, nowMs);
+
+  return isOffline ? (
+    <Banner
+      tone="warning"
+      icon="cloud-off-outline"
+      title={t('common.offlineTitle')}
+      message={t('discover.stale.offlineMessage', {time})}
+    />
+  ) : (
+    <Banner
+      tone="warning"
+      icon="cloud-alert-outline"
+      title={t('discover.stale.errorTitle')}
+      message={t('discover.stale.errorMessage', {time})}
+      action={{label: t('common.retry'), onPress: refresh}}
+    />
+  );
+}
+
+function LocationBanner({discover: {area, locationStatus}}: Props) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {location} = useServices();
+  if (locationStatus === 'locating' || locationStatus === 'located') {
+    return null;
+  }
+
+  const locate = () => dispatch(requestPosition());
+  const actions = {
+    unrequested: {label: t('discover.prompt.allow'), onPress: locate},
+    timeout: {label: t('common.retry'), onPress: locate},
+    denied: {
+      label: t('common.openSettings'),
+      onPress: () => location.openSettings('permission'),
+    },
+    servicesOff: {
+      label: t('common.openSettings'),
+      onPress: () => location.openSettings('locationServices'),
+    },
+  };
+  return (
+    <Banner
+      tone="info"
+      icon="map-marker-off-outline"
+      title={t(`discover.location.${locationStatus}Title`)}
+      message={
+        area.kind === 'place'
+          ? t('discover.location.placeMessage', {name: area.place.name})
+          : t('discover.location.anywhereMessage')
+      }
+      action={actions[locationStatus]}
+    />
+  );
+}
+
+function ReturnHomeButton({discover: {homeArea, returnHome}}: Props) {
+  const {t} = useTranslation();
+  function getLabel(): string {
+    if (homeArea.kind === 'place') {
+      return t('discover.area.backToPlace', {name: homeArea.place.name});
+    }
+    return homeArea.kind === 'device'
+      ? t('discover.area.backToDevice')
+      : t('discover.area.backToAnywhere');
+  }
+
+  return (
+    <Button
+      size="small"
+      variant="secondary"
+      icon="arrow-u-left-top"
+      label={getLabel()}
+      onPress={returnHome}
+      style={styles.returnButton}
+    />
+  );
+}
+
+/** What makes the venues shown differ from "live, and near the patron". */
+export function DiscoverNotices({discover}: Props) {
+  const {staleSinceMs} = discover.areaVenues;
+  return (
+    <View style={styles.notices}>
+      {staleSinceMs === null ? (
+        <>
+          <LocationBanner discover={discover} />
+          {discover.isAwayFromHome && <ReturnHomeButton discover={discover} />}
+        </>
+      ) : (
+        <StaleBanner discover={discover} staleSinceMs={staleSinceMs} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: {gap: spacing.xs, pointerEvents: 'box-none'},
+  returnButton: {alignSelf: 'center'},
+});
