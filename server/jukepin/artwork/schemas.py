@@ -1,0 +1,5 @@
+from jukepin.schemas import ApiModel
+
+
+class ArtworkUpload(ApiModel):
+    artwork_url: str

@@ -1,0 +1,67 @@
+"""Browse: the active playlist of a venue, for the patrons who are checked in there."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from jukepin.auth.dependencies import PatronDep
+from jukepin.checkins.errors import NotCheckedInError
+from jukepin.checkins.service import build_check_in_exists
+from jukepin.errors import UnauthorizedError, describe_errors
+from jukepin.library.browse import list_playlist_genres, search_playlist_tracks
+from jukepin.library.metadata import MAX_TEXT_LENGTH
+from jukepin.library.models import derive_key
+from jukepin.library.schemas import Genre, TrackPage
+from jukepin.pagination import DEFAULT_PAGE_LIMIT, CursorQuery, LimitQuery
+from jukepin.resources import ResourcesDep
+from jukepin.schemas import ItemList, SearchQuery
+from jukepin.venues.models import Venue
+
+router = APIRouter(
+    prefix="/venues/{venue_id}",
+    tags=["browse"],
+    responses=describe_errors(UnauthorizedError, NotCheckedInError),
+)
+
+
+@router.get("/tracks")
+async def browse_tracks(
+    venue_id: UUID,
+    patron: PatronDep,
+    resources: ResourcesDep,
+    q: SearchQuery = "",
+    genre: Annotated[str, Query(max_length=MAX_TEXT_LENGTH)] = "",
+    cursor: CursorQuery = None,
+    limit: LimitQuery = DEFAULT_PAGE_LIMIT,
+) -> TrackPage:
+    async with resources.read() as session:
+        playlist_key = await get_browsable_playlist_key(session, patron.patron_id, venue_id)
+        return await search_playlist_tracks(
+            session, playlist_key, query=q, genre=genre, cursor=cursor, limit=limit
+        )
+
+
+@router.get("/genres")
+async def browse_genres(
+    venue_id: UUID, patron: PatronDep, resources: ResourcesDep
+) -> ItemList[Genre]:
+    async with resources.read() as session:
+        playlist_key = await get_browsable_playlist_key(session, patron.patron_id, venue_id)
+        return ItemList(items=await list_playlist_genres(session, playlist_key))
+
+
+async def get_browsable_playlist_key(
+    session: AsyncSession, patron_id: UUID, venue_id: UUID
+) -> UUID:
+    playlist_id = await session.scalar(
+        select(Venue.active_playlist_id).where(
+            Venue.id == venue_id, build_check_in_exists(patron_id, venue_id)
+        )
+    )
+    # A venue with a check-in is online, so it has an active playlist.
+    if playlist_id is None:
+        raise NotCheckedInError
+    return derive_key(venue_id, playlist_id)

@@ -1,0 +1,74 @@
+"""Reads of single tracks and playlists."""
+
+from collections.abc import Iterable
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from jukepin.artwork.urls import format_artwork_url, parse_upload_url
+from jukepin.library.models import LibraryPlaylist, LibraryTrack, PlaylistEntry, derive_key
+from jukepin.library.schemas import Track
+
+TRACK_COLUMNS = (
+    LibraryTrack.id,
+    LibraryTrack.title,
+    LibraryTrack.artist,
+    LibraryTrack.genre,
+    LibraryTrack.duration_sec,
+    LibraryTrack.artwork_url,
+)
+
+
+def build_track(row: Row[*tuple[Any, ...]]) -> Track:
+    """Build the schema from a row that starts with TRACK_COLUMNS."""
+    track_id, title, artist, genre, duration_sec, artwork_url, *_ = row
+    upload = parse_upload_url(artwork_url) if artwork_url else None
+    return Track(
+        id=track_id,
+        title=title,
+        artist=artist,
+        genre=genre,
+        duration_sec=duration_sec,
+        artwork_url=artwork_url,
+        thumbnail_url=format_artwork_url(upload.list_file_name) if upload else artwork_url,
+        dominant_color=f"#{upload.color_hex}" if upload else None,
+    )
+
+
+async def find_track(session: AsyncSession, venue_id: UUID, track_id: str) -> Track | None:
+    statement = select(*TRACK_COLUMNS).where(LibraryTrack.key == derive_key(venue_id, track_id))
+    row = (await session.execute(statement)).one_or_none()
+    return build_track(row) if row else None
+
+
+async def find_playlist_track(
+    session: AsyncSession, venue_id: UUID, playlist_id: str, track_id: str
+) -> Track | None:
+    statement = (
+        select(*TRACK_COLUMNS)
+        .join(PlaylistEntry)
+        .where(
+            PlaylistEntry.track_key == derive_key(venue_id, track_id),
+            PlaylistEntry.playlist_key == derive_key(venue_id, playlist_id),
+        )
+    )
+    row = (await session.execute(statement)).one_or_none()
+    return build_track(row) if row else None
+
+
+async def find_playlist_name(session: AsyncSession, venue_id: UUID, playlist_id: str) -> str | None:
+    return (await find_playlist_names(session, venue_id, [playlist_id])).get(playlist_id)
+
+
+async def find_playlist_names(
+    session: AsyncSession, venue_id: UUID, playlist_ids: Iterable[str]
+) -> dict[str, str]:
+    """Return the names by id of those playlists that exist."""
+    rows = await session.execute(
+        select(LibraryPlaylist.id, LibraryPlaylist.name).where(
+            LibraryPlaylist.venue_id == venue_id, LibraryPlaylist.id.in_(set(playlist_ids))
+        )
+    )
+    return {row.id: row.name for row in rows}

@@ -1,0 +1,88 @@
+"""The transaction and the chunking that every library write shares."""
+
+from collections.abc import AsyncIterator, Collection, Iterator, Sequence
+from contextlib import asynccontextmanager
+from dataclasses import dataclass, field
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    func,
+    literal,
+    select,
+    text,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from jukepin.resources import Resources
+
+# The event loop serves other requests between chunks, so this bounds how long a sync holds it.
+CHUNK_SIZE = 250
+ANALYZE_THRESHOLD_ROW_COUNT = 1_000
+
+ItemT = TypeVar("ItemT")
+
+
+@dataclass
+class LibraryWrite:
+    """An open write to the library of one venue, and what it has changed so far."""
+
+    session: AsyncSession
+    venue_id: UUID
+    changed_playlist_keys: set[UUID] = field(default_factory=set)
+    changed_row_count: int = 0
+
+    def record_entry_changes(self, playlist_key: UUID, entry_count: int) -> None:
+        self.changed_playlist_keys.add(playlist_key)
+        self.changed_row_count += entry_count
+
+
+@asynccontextmanager
+async def open_library_write(resources: Resources, venue_id: UUID) -> AsyncIterator[LibraryWrite]:
+    """Open a transaction that holds the venue's library lock.
+
+    The library lock serializes the writes to one library, and comes before the venue lock, which
+    a write takes only at its end. Patrons and heartbeats never wait for the library lock.
+    """
+    async with resources.library_write_semaphore:
+        async with resources.transaction() as session:
+            lock_key = int.from_bytes(venue_id.bytes[:8], signed=True)
+            await session.execute(select(func.pg_advisory_xact_lock(literal(lock_key, BigInteger))))
+            write = LibraryWrite(session, venue_id)
+            yield write
+
+        if write.changed_row_count >= ANALYZE_THRESHOLD_ROW_COUNT:
+            await _refresh_statistics(resources)
+
+
+def split_chunks(items: Sequence[ItemT]) -> Iterator[Sequence[ItemT]]:
+    for start in range(0, len(items), CHUNK_SIZE):
+        yield items[start : start + CHUNK_SIZE]
+
+
+def build_key_array(keys: Collection[UUID]) -> ColumnElement[Sequence[UUID]]:
+    return literal(list(keys), ARRAY(Uuid()))
+
+
+def build_key_filter(
+    column: SQLColumnExpression[UUID], keys: Collection[UUID]
+) -> ColumnElement[bool]:
+    """Filter with one array parameter, which is cheaper to compile than an IN list."""
+    return column == any_(build_key_array(keys))
+
+
+async def _refresh_statistics(resources: Resources) -> None:
+    """Until autovacuum ran, the planner would take a freshly loaded playlist for an empty one."""
+    async with resources.read() as session:
+        await session.execute(
+            text(
+                "ANALYZE (SKIP_LOCKED) tracks (venue_id),"
+                " playlist_entries (playlist_key, search_text, genre_keys)"
+            )
+        )
