@@ -5,7 +5,7 @@ const path = require('node:path');
 
 const {dependencies} = require('../package.json');
 
-const ROOT = path.join(__dirname, '..');
+const ROOT = path.dirname(require.resolve('../package.json'));
 const EXPO_PLATFORM_NAMES = {ios: 'apple', android: 'android'};
 // React Native is linked by the projects themselves, not by autolinking.
 const MANUALLY_LINKED_PACKAGES = ['react-native'];

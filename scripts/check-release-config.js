@@ -23,7 +23,10 @@ const errors = SIGNING_VARIABLES[process.argv[2]]
   .filter(name => !process.env[name])
   .map(name => `${name} must be set to sign a release build.`);
 
-loadProjectEnv(path.join(__dirname, '..'), {mode: 'production', silent: true});
+loadProjectEnv(path.dirname(require.resolve('../package.json')), {
+  mode: 'production',
+  silent: true,
+});
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
 if (!isHttpsUrl(apiUrl)) {
   errors.push(

@@ -1,4 +1,4 @@
-import {act} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import type {
   LiveSnapshot,
@@ -61,7 +61,21 @@ export function buildPing(version: number, online = true): SocketEvent {
   return {type: 'ping', version, online, serverTime: SERVER_TIME};
 }
 
-/** Needs Jest's fake timers. With no argument it lets pending responses settle. */
+/** Call it at the top level of a test file. */
+export function installFakeTimers() {
+  beforeEach(() => {
+    jest.useFakeTimers({now: SERVER_TIME_MS});
+  });
+  afterAll(() => {
+    jest.useRealTimers();
+  });
+}
+
+export function listUpNextRows() {
+  return screen.queryAllByTestId('up-next-row');
+}
+
+/** Needs `installFakeTimers`. With no argument it lets pending responses settle. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
@@ -73,7 +87,7 @@ type LiveOptions = Omit<TestOptions, 'me'> & {
 };
 
 /**
- * Renders the app checked in and connected, on Live by default. Needs Jest's fake timers.
+ * Renders the app checked in and connected, on Live by default. Needs `installFakeTimers`.
  * Assign to the fields of `server` to change what the API answers next.
  */
 export async function renderLive({
@@ -109,4 +123,29 @@ export async function renderLive({
   await advanceTime();
   await emit(buildPing(server.snapshot.version));
   return {...context, closeSocket, emit, routes, server, socketServer};
+}
+
+export function buildMeAfterCheckIn(
+  endReason: NonNullable<Me['lastCheckIn']>['endReason'],
+): Me {
+  return buildMe({
+    lastCheckIn: {
+      venueId: 'venue-1',
+      venueName: 'Harbour Lounge',
+      endedAt: SERVER_TIME,
+      endReason,
+    },
+  });
+}
+
+export function rejectRequest(
+  request: RequestRecord,
+  rejectReason: string,
+): RequestRecord {
+  return {
+    ...request,
+    status: 'rejected',
+    rejectReason,
+    refunded: request.creditsSpent > 0,
+  };
 }
