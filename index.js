@@ -8,6 +8,7 @@ import {
 import {App} from './App';
 import {parseApiUrl} from './src/api/url';
 import {createNativeAuthBrowser} from './src/services/native/authBrowser';
+import {createNativeBilling} from './src/services/native/billing';
 import {createNativeConnectivity} from './src/services/native/connectivity';
 import {createNativeCrashReporter} from './src/services/native/crashReporter';
 import {createNativeLocation} from './src/services/native/location';
@@ -24,6 +25,7 @@ const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL, {
 const services = {
   apiUrl,
   authBrowser: createNativeAuthBrowser(),
+  billing: createNativeBilling(),
   connectivity: createNativeConnectivity(apiUrl),
   crashReporter,
   location: createNativeLocation(),

@@ -41,6 +41,10 @@ const CONTROL_GROUPS: Record<string, Options> = {
     Online: {isOnline: true},
     Offline: {isOnline: false},
   },
+  'App store': {
+    Available: {isStoreAvailable: true},
+    Unavailable: {isStoreAvailable: false},
+  },
   Appearance: {
     Dark: {colorScheme: 'dark'},
     Light: {colorScheme: 'light'},

@@ -6,6 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import {App} from '../../App';
+import {PaymentSheet} from './billing/PaymentSheet';
 import {previewServices} from './services';
 import {SystemBars} from './SystemBars';
 
@@ -24,6 +25,7 @@ export function Phone() {
     <SafeAreaFrameContext value={frame}>
       <SafeAreaInsetsContext value={insets}>
         <App services={previewServices} />
+        <PaymentSheet />
         <SystemBars />
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>

@@ -1,5 +1,6 @@
 import type {Services} from '../../src/services';
 import {previewAuthBrowser} from './authBrowser';
+import {previewBilling} from './billing/previewBilling';
 import {previewLocation} from './location';
 import {PreviewMapView} from './map/PreviewMapView';
 import {createPreviewConnectivity, previewHttpAdapter} from './network';
@@ -11,6 +12,7 @@ const {apiUrl} = previewSettings.get();
 export const previewServices: Services = {
   apiUrl,
   authBrowser: previewAuthBrowser,
+  billing: previewBilling,
   connectivity: createPreviewConnectivity(apiUrl),
   crashReporter: {
     recordError: (error, context) =>

@@ -12,6 +12,7 @@ export type PreviewSettings = {
   accuracyM: number;
   locationPermission: LocationPermission;
   isOnline: boolean;
+  isStoreAvailable: boolean;
   /** Applies to the framed phone. A window-filling one follows the browser. */
   colorScheme: 'dark' | 'light';
 };
@@ -39,6 +40,7 @@ export const DEFAULT_SETTINGS: PreviewSettings = {
   accuracyM: 15,
   locationPermission: 'prompt',
   isOnline: true,
+  isStoreAvailable: true,
   colorScheme: 'dark',
 };
 

@@ -6,6 +6,7 @@ import {selectIsSignedIn} from '../features/auth/sessionSlice';
 import {useSignInLinks} from '../features/auth/useSignInLinks';
 import {WelcomeScreen} from '../screens/auth/WelcomeScreen';
 import {BrowseScreen} from '../screens/browse/BrowseScreen';
+import {BuyCreditsScreen} from '../screens/credits/BuyCreditsScreen';
 import {PurchaseHistoryScreen} from '../screens/profile/PurchaseHistoryScreen';
 import {RequestHistoryScreen} from '../screens/profile/RequestHistoryScreen';
 import {VenueScreen} from '../screens/venue/VenueScreen';
@@ -39,6 +40,14 @@ export function RootNavigator({initialState}: {initialState?: InitialState}) {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Venue" component={VenueScreen} />
             <Stack.Screen name="Browse" component={BrowseScreen} />
+            {/* Not a modal: iOS cannot present Browse's sheet while a modal is closing. */}
+            <Stack.Screen
+              name="BuyCredits"
+              component={BuyCreditsScreen}
+              options={{
+                animation: isReducedMotion ? 'fade' : 'slide_from_bottom',
+              }}
+            />
             <Stack.Screen
               name="RequestHistory"
               component={RequestHistoryScreen}

@@ -1,3 +1,4 @@
+import {useDeliverPurchases} from '../features/credits/useDeliverPurchases';
 import {useLiveSync} from '../features/live/useLiveSync';
 import {useGetMeQuery} from '../features/profile/profileApi';
 import {AnnouncementHost} from '../screens/live/AnnouncementHost';
@@ -7,6 +8,7 @@ export function SessionHost() {
   // The subscription keeps the profile cached, and the refetch replaces a restored copy.
   useGetMeQuery(undefined, {refetchOnMountOrArgChange: true});
   useLiveSync();
+  useDeliverPurchases();
 
   return <AnnouncementHost />;
 }

@@ -1,6 +1,7 @@
 import type {AxiosAdapter} from 'axios';
 
 import type {AuthBrowser} from './authBrowser';
+import type {Billing} from './billing';
 import type {Connectivity} from './connectivity';
 import type {CrashReporter} from './crashReporter';
 import type {LocationService} from './location';
@@ -12,6 +13,7 @@ export type Services = {
   /** Has no trailing slash. */
   apiUrl: string;
   authBrowser: AuthBrowser;
+  billing: Billing;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
   createSocket: CreateSocket;

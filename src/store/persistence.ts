@@ -5,7 +5,12 @@ import type {CrashReporter} from '../services/crashReporter';
 import type {RootState} from './rootReducer';
 
 /** Slices that are stored whole. */
-const PERSISTED_SLICES: (keyof RootState)[] = ['discover', 'activity', 'session'];
+const PERSISTED_SLICES: (keyof RootState)[] = [
+  'deliveries',
+  'discover',
+  'activity',
+  'session',
+];
 
 /** Query endpoints whose newest cache entry is stored. */
 const PERSISTED_ENDPOINTS: string[] = ['getLive', 'getMe'];

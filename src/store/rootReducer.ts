@@ -8,12 +8,14 @@ import {activitySlice} from '../features/live/activitySlice';
 import {connectionSlice} from '../features/live/connectionSlice';
 import {discoverSlice} from '../features/discover/discoverSlice';
 import {locationSlice} from '../features/discover/locationSlice';
+import {deliveriesSlice} from '../features/credits/deliveriesSlice';
 import {deviceSlice} from './deviceSlice';
 
 const combinedReducer = combineSlices(
   activitySlice,
   baseApi,
   connectionSlice,
+  deliveriesSlice,
   deviceSlice,
   discoverSlice,
   locationSlice,

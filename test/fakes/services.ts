@@ -1,5 +1,6 @@
 import type {Services} from '../../src/services';
 import {FakeAuthBrowser} from './FakeAuthBrowser';
+import {FakeBilling} from './FakeBilling';
 import {FakeConnectivity} from './FakeConnectivity';
 import {FakeCrashReporter} from './FakeCrashReporter';
 import {FakeLocation} from './FakeLocation';
@@ -13,6 +14,7 @@ export function createFakeServices() {
   return {
     apiUrl: 'https://api.jukepin.test',
     authBrowser: new FakeAuthBrowser(),
+    billing: new FakeBilling(),
     connectivity: new FakeConnectivity(),
     crashReporter: new FakeCrashReporter(),
     location: new FakeLocation(),

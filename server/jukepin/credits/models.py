@@ -10,9 +10,11 @@ from jukepin.database import Base
 
 
 class PurchaseStatus(StrEnum):
-    """An unpaid or failed transaction stays with the store, so it has no status here."""
+    """Both stores keep unpaid transactions to themselves, so neither yields PENDING or FAILED."""
 
+    PENDING = "pending"
     SUCCEEDED = "succeeded"
+    FAILED = "failed"
     REFUNDED = "refunded"
 
 

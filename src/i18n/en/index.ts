@@ -2,6 +2,7 @@ import {app} from './app';
 import {auth} from './auth';
 import {browse} from './browse';
 import {common} from './common';
+import {credits} from './credits';
 import {discover} from './discover';
 import {errors} from './errors';
 import {format} from './format';
@@ -14,6 +15,7 @@ export const en = {
   auth,
   browse,
   common,
+  credits,
   discover,
   errors,
   format,

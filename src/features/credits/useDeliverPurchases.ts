@@ -1,0 +1,24 @@
+import {useEffect} from 'react';
+
+import {useServices} from '../../services/context';
+import {selectIsForeground, selectIsOffline} from '../../store/deviceSlice';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {deliverUnfinishedPurchases} from './delivery';
+
+/** Resends unfinished transactions on mount, foreground and reconnect, and when the store adds one. */
+export function useDeliverPurchases(): void {
+  const dispatch = useAppDispatch();
+  const {billing} = useServices();
+  const isActive = useAppSelector(
+    state => selectIsForeground(state) && !selectIsOffline(state),
+  );
+
+  useEffect(() => {
+    if (!isActive) {
+      return;
+    }
+    const deliverPurchases = () => void dispatch(deliverUnfinishedPurchases());
+    deliverPurchases();
+    return billing.subscribe(deliverPurchases);
+  }, [billing, dispatch, isActive]);
+}
