@@ -7,6 +7,7 @@ from fastapi import FastAPI
 
 from jukepin import health
 from jukepin.accounts import router as accounts
+from jukepin.artwork import router as artwork
 from jukepin.auth import router as auth
 from jukepin.body_limit import BodyLimitMiddleware
 from jukepin.checkins import router as checkins
@@ -20,11 +21,13 @@ from jukepin.errors import (
     MalformedBodyError,
     describe_errors,
 )
+from jukepin.library import router as library
 from jukepin.live import router as live
 from jukepin.live.hub import run_event_hub
 from jukepin.logs import RequestLogMiddleware
 from jukepin.pages import router as pages
 from jukepin.places import router as places
+from jukepin.player import library_router as player_library
 from jukepin.player import queue_router as player_queue
 from jukepin.player import venue_router as player_venue
 from jukepin.queue import router as queue
@@ -39,9 +42,12 @@ ROUTERS = [
     discovery.router,
     places.router,
     checkins.router,
+    library.router,
+    artwork.router,
     live.router,
     queue.router,
     player_venue.router,
+    player_library.router,
     player_queue.router,
     credits.router,
 ]
@@ -59,9 +65,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         title="Jukepin API",
         version="1.0.0",
         lifespan=manage_lifespan,
-        # The interactive pages load scripts from a CDN; /openapi.json is enough.
-        docs_url=None,
-        redoc_url=None,
+        # The interactive page loads scripts from a CDN; /openapi.json is enough.
+        docs=None,
         webhooks=live.event_documentation,
         generate_unique_id_function=lambda route: route.name,
         responses=describe_errors(

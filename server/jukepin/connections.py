@@ -33,10 +33,6 @@ class Connections:
             # One retry replaces a pooled connection that a Redis restart has closed.
             retry=Retry(NoBackoff(), retries=1, supported_errors=(RedisConnectionError,)),
         )
-        # Leaves most of the connection pool to patrons, however many players are syncing.
-        self.library_write_semaphore = asyncio.Semaphore(max(1, settings.database_pool_size // 5))
-        self.rate_limiter = RateLimiter(settings, self.redis)
-        self.password_hasher = PasswordHasher(settings)
         self._task_sender = create_task_sender(settings)
         self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")

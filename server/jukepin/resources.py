@@ -1,5 +1,6 @@
 """What a route or a job works with: connections, settings and external services."""
 
+import asyncio
 from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
@@ -9,6 +10,8 @@ from fastapi import Depends
 from starlette.requests import HTTPConnection
 
 from jukepin.connections import Connections
+from jukepin.passwords import PasswordHasher
+from jukepin.rate_limits import RateLimiter
 from jukepin.settings import Settings
 
 if TYPE_CHECKING:
@@ -28,6 +31,10 @@ class Resources(Connections):
     def __init__(self, settings: Settings, services: Services) -> None:
         super().__init__(settings)
         self.services = services
+        self.rate_limiter = RateLimiter(settings, self.redis)
+        self.password_hasher = PasswordHasher(settings)
+        # Leaves most of the connection pool to patrons, however many players are syncing.
+        self.library_write_semaphore = asyncio.Semaphore(max(1, settings.database_pool_size // 5))
 
 
 @asynccontextmanager

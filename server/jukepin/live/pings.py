@@ -70,7 +70,7 @@ async def read_checked_in_venue_ids(
         .outerjoin(CheckIn, is_current_check_in)
         .where(match_ids(AuthSession.id, session_ids), AuthSession.expires_at > get_now())
     )
-    return {session_id: venue_id for session_id, venue_id in rows}
+    return {row.id: row.venue_id for row in rows}
 
 
 def match_ids(column: InstrumentedAttribute[UUID], ids: set[UUID]) -> ColumnElement[bool]:

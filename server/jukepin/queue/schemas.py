@@ -60,8 +60,8 @@ class AddedItem(ApiModel):
 
 class QueueEvent(VenueEvent):
     type: Literal["queue"] = "queue"
-    added_items: list[AddedItem] = []
-    removed_item_ids: list[UUID] = []
+    added_items: list[AddedItem] = Field(default_factory=list)
+    removed_item_ids: list[UUID] = Field(default_factory=list)
 
 
 class NowPlayingEvent(VenueEvent):
