@@ -1,6 +1,5 @@
 """Every test runs against a migrated PostgreSQL database and real Redis, with real commits."""
 
-import os
 import secrets
 from datetime import UTC, datetime
 
@@ -15,6 +14,7 @@ from jukepin.app import create_app
 from jukepin.database import Base
 from jukepin.resources import Services
 from jukepin.settings import Settings
+from tests.support.addresses import REDIS_URL
 from tests.support.credits import FAKE_PROVIDER, FakeReceiptVerifier
 from tests.support.databases import create_temporary_database
 from tests.support.drivers import Factory
@@ -37,7 +37,7 @@ def settings(database_url):
     """Override this fixture, or `services`, in a test module to change the app under test."""
     return Settings(
         database_url=database_url,
-        redis_url=os.environ.get("REDIS_URL", "redis://127.0.0.1:6379"),
+        redis_url=REDIS_URL,
         redis_key_prefix=f"jukepin-test-{secrets.token_hex(6)}:",
         session_secret=secrets.token_urlsafe(32),
     )

@@ -1,4 +1,3 @@
-import os
 import secrets
 from contextlib import contextmanager
 
@@ -6,12 +5,12 @@ import psycopg
 from sqlalchemy import make_url
 
 from jukepin.migration import upgrade_database
+from tests.support.addresses import DATABASE_URL
 
 
 def format_database_url(name):
     """Return the URL of database `name` on the server that DATABASE_URL names."""
-    server_url = make_url(os.environ.get("DATABASE_URL", "postgresql://127.0.0.1:5432/jukepin"))
-    return server_url.set(database=name).render_as_string(hide_password=False)
+    return make_url(DATABASE_URL).set(database=name).render_as_string(hide_password=False)
 
 
 @contextmanager
