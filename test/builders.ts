@@ -97,6 +97,7 @@ export function buildQueueItem(overrides: Partial<QueueItem> = {}): QueueItem {
     venueId: 'venue-1',
     trackId: track.id,
     track,
+    source: 'patron',
     patronId: 'patron-1',
     requestedAt: '2027-01-08T21:39:00Z',
     status: 'pending',

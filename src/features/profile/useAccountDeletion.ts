@@ -3,6 +3,7 @@ import {useState} from 'react';
 import type {ApiError} from '../../api/errors';
 import {useAppDispatch} from '../../store/hooks';
 import {deleteAccount} from '../auth/signOutThunks';
+import {deliverUnfinishedPurchases} from '../credits/delivery';
 
 export type DeletionState =
   | {status: 'idle' | 'deleting' | 'balance_changed'}
@@ -20,6 +21,14 @@ export function useAccountDeletion(): AccountDeletion {
 
   async function confirmDeletion(): Promise<void> {
     setDeletion({status: 'deleting'});
+
+    // A receipt cannot be redeemed after the deletion, and the confirmation
+    // did not state the credits that one adds now.
+    const {creditedCount} = await dispatch(deliverUnfinishedPurchases());
+    if (creditedCount > 0) {
+      setDeletion({status: 'balance_changed'});
+      return;
+    }
 
     const error = await dispatch(deleteAccount());
     if (error) {

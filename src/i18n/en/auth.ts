@@ -1,5 +1,5 @@
 export const auth = {
-  headline: 'Pick the next song at your bar.',
+  headline: 'Pick the next song at\u00A0your bar.',
   tagline: 'Queue a track and know when it plays.',
   register: 'Register',
   signIn: 'Sign in',

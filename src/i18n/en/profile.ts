@@ -30,7 +30,7 @@ export const profile = {
     emptyTitle: 'No purchases yet',
     emptyMessage: 'Credits queue tracks at paid venues.',
     loadFailed: 'Your purchases didn’t load',
-    status: {pending: 'Pending', failed: 'Failed', refunded: 'Refunded'},
+    refunded: 'Refunded',
   },
   privacy: 'Privacy policy',
   privacyFailed: 'The privacy policy didn’t open',
@@ -47,7 +47,7 @@ export const profile = {
     label: 'Delete account',
     title: 'Delete your account?',
     message:
-      'Your profile, check-ins and requests are erased for good. Purchase records are kept without your name.',
+      'This erases your profile, check-ins and requests, and can’t be undone. Purchase records are kept without your name.',
     creditsLost_one: 'You will lose {{count}} credit',
     creditsLost_other: 'You will lose {{count}} credits',
     creditsLostUnknown: 'You will lose any credits you have',

@@ -74,7 +74,12 @@ export function CoverCollage() {
       </View>
       {/* Keeps the status bar legible. */}
       <LinearGradient
-        colors={[withAlpha(colors.background, 0.85), transparent]}
+        colors={[
+          withAlpha(colors.background, 0.92),
+          withAlpha(colors.background, 0.74),
+          transparent,
+        ]}
+        locations={[0, 0.34, 1]}
         style={[styles.topFade, {height: insets.top * 2.4}]}
       />
       <LinearGradient

@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     marginBottom: spacing.sm,
   },
-  tagline: {fontSize: 17, lineHeight: 24},
+  tagline: {fontSize: 16, lineHeight: 22},
   actions: {
     gap: 10,
     paddingHorizontal: spacing.screen,

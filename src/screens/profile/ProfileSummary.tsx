@@ -56,6 +56,7 @@ export function ProfileSummary({me, isBuyDisabled, onBuyCredits}: Props) {
           size="small"
           disabled={isBuyDisabled}
           onPress={onBuyCredits}
+          style={styles.buyButton}
         />
       </Card>
     </View>
@@ -89,7 +90,7 @@ function Avatar({displayName}: {displayName: string}) {
   return (
     <LinearGradient
       aria-hidden
-      colors={[colors.pinOnline, colors.accent]}
+      colors={[colors.pinOnline, colors.accentViolet]}
       start={{x: 0, y: 0}}
       end={{x: 1, y: 1}}
       style={styles.avatar}>
@@ -117,14 +118,16 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.xs,
   },
   balance: {
+    flexGrow: 100,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
+  // Fills its line when a narrow screen or large text wraps it below the balance.
+  buyButton: {flexGrow: 1},
   balanceText: {flexShrink: 1},
 });

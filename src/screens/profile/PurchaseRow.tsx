@@ -12,11 +12,11 @@ type Props = {item: Purchase; now: number};
 export function PurchaseRow({item: purchase, now}: Props) {
   const {t} = useTranslation();
   const {amountMinor, currency, status} = purchase;
-  const isCredited = status === 'succeeded';
+  const isRefunded = status === 'refunded';
 
   return (
     <View accessible style={styles.row}>
-      <IconTile icon={CREDIT_ICON} tone={isCredited ? 'credit' : 'neutral'} />
+      <IconTile icon={CREDIT_ICON} tone={isRefunded ? 'neutral' : 'credit'} />
       <View style={styles.text}>
         <Text variant="item">
           {t('common.credits', {count: purchase.credits})}
@@ -26,14 +26,9 @@ export function PurchaseRow({item: purchase, now}: Props) {
         </Text>
       </View>
       <View style={styles.amount}>
-        {!isCredited && (
-          <Tag
-            label={t(`profile.purchases.status.${status}`)}
-            tone={status === 'failed' ? 'danger' : 'neutral'}
-          />
-        )}
+        {isRefunded && <Tag label={t('profile.purchases.refunded')} />}
         {amountMinor !== null && currency !== null && (
-          <Text weight="bold" color={isCredited ? 'text' : 'textMuted'} tabular>
+          <Text weight="bold" color={isRefunded ? 'textMuted' : 'text'} tabular>
             {formatPrice(amountMinor, currency)}
           </Text>
         )}

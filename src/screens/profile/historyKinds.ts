@@ -24,6 +24,6 @@ export const requestHistoryKind: HistoryKind<RequestRecord> = {
 export const purchaseHistoryKind: HistoryKind<Purchase> = {
   keyPrefix: 'profile.purchases',
   emptyIcon: 'receipt-text-outline',
-  recentRowCount: 2,
+  recentRowCount: 1,
   Row: PurchaseRow,
 };
