@@ -6,7 +6,7 @@ timing shows whether an account exists.
 
 import hmac
 import secrets
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
@@ -66,17 +66,24 @@ async def request_password_reset(resources: Resources, *, email: str, client_ip:
         )
         if written_digest is None:
             return False
-        enqueue_task(session, SEND_RESET_CODE_TASK, email_digest=email_digest)
+        enqueue_task(session, SEND_RESET_CODE_TASK, email_digest=email_digest, requested_at=now)
     return True
 
 
-async def send_reset_code(resources: Resources, email_digest: str) -> None:
-    """Generate the code here, in the worker, so that it never passes through the broker."""
+async def send_reset_code(resources: Resources, email_digest: str, requested_at: datetime) -> None:
+    """Generate the code here, in the worker, so that it never passes through the broker.
+
+    A retry whose request was replaced does nothing, or it would invalidate the newer code.
+    """
     code = "".join(secrets.choice("0123456789") for _ in range(RESET_CODE_LENGTH))
     async with resources.transaction() as session:
         subject = await session.scalar(
             update(PasswordReset)
-            .where(PasswordReset.email_digest == email_digest, PasswordReset.expires_at > get_now())
+            .where(
+                PasswordReset.email_digest == email_digest,
+                PasswordReset.created_at == requested_at,
+                PasswordReset.expires_at > get_now(),
+            )
             .values(code_digest=compute_digest(resources.settings, "reset-code", code))
             .returning(PasswordReset.subject)
         )

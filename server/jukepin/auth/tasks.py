@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from celery import shared_task
 from sqlalchemy.exc import OperationalError
 
@@ -15,8 +17,8 @@ from jukepin.mail.sender import TransientMailError
     retry_jitter=False,
     max_retries=7,
 )
-def run_reset_code_delivery(email_digest: str) -> None:
-    run_job(lambda resources: send_reset_code(resources, email_digest))
+def run_reset_code_delivery(email_digest: str, requested_at: datetime) -> None:
+    run_job(lambda resources: send_reset_code(resources, email_digest, requested_at))
 
 
 @shared_task(name="auth.delete_expired")

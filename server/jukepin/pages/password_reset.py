@@ -3,7 +3,12 @@
 from fastapi import Response
 
 from jukepin.auth.errors import InvalidResetCodeError
-from jukepin.auth.password_reset import request_password_reset, reset_password, verify_reset_code
+from jukepin.auth.password_reset import (
+    RESEND_INTERVAL,
+    request_password_reset,
+    reset_password,
+    verify_reset_code,
+)
 from jukepin.errors import ApiError
 from jukepin.pages.forms import NewPasswordForm, ResetCodeForm, ResetRequestForm
 from jukepin.pages.page import HostedPageDep, render_template
@@ -39,12 +44,11 @@ async def submit_resend_form(page: HostedPageDep) -> Response:
         )
     except ApiError as error:
         return page.render_error("reset_code.html", error)
-    notice = (
-        "Done. Only the newest code works."
-        if is_new_code
-        else "You asked for one just now. Give it half a minute, then try again."
-    )
-    return page.render_form("reset_code.html", notice=notice)
+    if not is_new_code:
+        message = "You asked for one just now. Give it half a minute, then try again."
+        too_soon_error = RateLimitedError(RESEND_INTERVAL.total_seconds(), message)
+        return page.render_error("reset_code.html", too_soon_error)
+    return page.render_form("reset_code.html", notice="Done. Only the newest code works.")
 
 
 @router.post("/auth/password-reset/code")

@@ -102,3 +102,24 @@ async def test_no_mail_is_sent_in_clear_text_when_starttls_is_required(
 
     assert isinstance(result.result, PermanentMailError)
     assert mailbox.messages == []
+
+
+async def test_a_replaced_request_sends_no_mail(account, browser, resources, mailbox, clock):
+    await browser.request_reset()
+    clock.shift(31)
+    await browser.request_reset()
+
+    results = await run_queued_tasks(resources)
+
+    assert (len(results), len(mailbox.messages)) == (2, 1)
+
+
+async def test_a_request_that_expired_in_the_broker_sends_no_mail(
+    account, browser, resources, mailbox, clock
+):
+    await browser.request_reset()
+    clock.shift(15 * 60 + 1)
+
+    await run_queued_tasks(resources)
+
+    assert mailbox.messages == []

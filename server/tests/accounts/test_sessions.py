@@ -4,9 +4,11 @@ import jwt
 import pytest
 from sqlalchemy import func, select
 
-from jukepin.auth.cleanup import delete_expired_records
 from jukepin.auth.models import AuthorizationCode, AuthSession, PasswordReset
+from jukepin.events import enqueue_task
+from jukepin.worker import INTERVAL_SEC_BY_TASK
 from tests.support.drivers import Driver, read_error
+from tests.support.mail import run_queued_tasks
 from tests.support.sockets import subscribe_to_venue
 
 
@@ -88,7 +90,9 @@ async def test_cleanup_deletes_only_expired_codes_and_sessions(
     await browser.request_reset()
     clock.shift(elapsed)
 
-    await delete_expired_records(resources)
+    async with resources.transaction() as session:
+        enqueue_task(session, "auth.delete_expired")
+    await run_queued_tasks(resources)
 
     async with resources.read() as session:
         row_counts = [
@@ -96,3 +100,7 @@ async def test_cleanup_deletes_only_expired_codes_and_sessions(
             for model in (AuthorizationCode, PasswordReset, AuthSession)
         ]
     assert row_counts == expected_row_counts
+
+
+def test_beat_schedules_the_cleanup_every_10_minutes():
+    assert INTERVAL_SEC_BY_TASK["auth.delete_expired"] == 600

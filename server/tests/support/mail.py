@@ -56,10 +56,9 @@ async def run_queued_tasks(resources):
         worker = create_worker(resources.settings, resources.services)
         worker.loader.import_default_modules()
         results = []
-        with worker.connection() as connection, connection.SimpleQueue("celery") as queue:
-            for _ in range(queue.qsize()):
-                message = queue.get_nowait()
-                message.ack()
+        with worker.connection() as connection:
+            queue = worker.amqp.default_queue.bind(connection)
+            while message := queue.get(no_ack=True):
                 _, arguments, _ = message.payload
                 results.append(worker.tasks[message.headers["task"]].apply(kwargs=arguments))
         return results

@@ -4,6 +4,7 @@
 
 .tone-credit {
   --tone: var(--credit-rgb);
+  --tone-fill: var(--credit-fill);
 }
 
 .tone-success {
@@ -50,6 +51,7 @@ form {
   font: inherit;
   /* iOS zooms the page when a focused field's text is below 16 px. */
   font-size: 1rem;
+  text-overflow: ellipsis;
   scroll-margin: 96px;
 }
 
@@ -161,7 +163,7 @@ form .button {
   padding: 12px 14px;
   border: 1px solid rgb(var(--tone) / 30%);
   border-radius: 14px;
-  background: rgb(var(--tone) / 12%);
+  background: var(--tone-fill, rgb(var(--tone) / 12%));
   font-size: 0.875rem;
   font-weight: 600;
 }
@@ -177,6 +179,10 @@ form .button {
   border-radius: 18px;
   background: var(--surface);
   list-style: none;
+}
+
+.facts + .facts {
+  margin-top: -8px;
 }
 
 .facts li {

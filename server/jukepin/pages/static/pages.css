@@ -40,6 +40,7 @@
   --accent-text: #2254cc;
   --accent-rgb: 34 84 204;
   --credit-rgb: 133 84 0;
+  --credit-fill: #fbeed5;
   --success-rgb: 17 107 67;
   --danger-rgb: 179 48 31;
 }
@@ -57,6 +58,7 @@
     --accent-text: #7ba5ff;
     --accent-rgb: 123 165 255;
     --credit-rgb: 245 184 75;
+    --credit-fill: rgb(245 184 75 / 12%);
     --success-rgb: 78 211 148;
     --danger-rgb: 255 133 119;
   }
@@ -78,6 +80,7 @@ body {
   color: var(--text);
   font: 500 0.9375rem/1.45 Figtree, system-ui, sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 main {
@@ -132,6 +135,10 @@ a:active {
   color: var(--text-secondary);
 }
 
+.account {
+  display: block;
+}
+
 .overline {
   margin-bottom: 6px;
   color: var(--accent-text);
@@ -155,15 +162,12 @@ footer a {
   font-weight: 600;
 }
 
-/* The outcome of a flow: an icon, a title and at most one action. */
+/* The outcome of a flow: an icon, a title and what to do next. */
 .outcome {
   margin: auto 0;
-  padding-top: 32px;
+  padding: 24px 0 56px;
   text-align: center;
-}
-
-.outcome .button {
-  margin-top: 28px;
+  text-wrap: balance;
 }
 
 .outcome-icon {
@@ -174,7 +178,7 @@ footer a {
   margin: 0 auto 24px;
   border: 1px solid rgb(var(--tone) / 30%);
   border-radius: 50%;
-  background: rgb(var(--tone) / 12%);
+  background: var(--tone-fill, rgb(var(--tone) / 12%));
   color: rgb(var(--tone));
   font-size: 40px;
 }

@@ -71,11 +71,10 @@
 <li class="tone-{{ tone }}">{{ icon(icon_name) }}<p><strong>{{ title }}</strong> {{ caller() }}</p></li>
 {% endmacro %}
 
-{% macro outcome(icon_name, title, tone, action_label=none, action_url=none) %}
+{% macro outcome(icon_name, title, tone) %}
 <section class="outcome tone-{{ tone }}">
   <div class="outcome-icon">{{ icon(icon_name) }}</div>
   <h1>{{ title }}</h1>
   <p class="lead">{{ caller() }}</p>
-  {% if action_url %}<a class="button" href="{{ action_url }}">{{ action_label }}</a>{% endif %}
 </section>
 {% endmacro %}

@@ -3,9 +3,10 @@
 {% block title %}Delete for good?{% endblock %}
 
 {% block content %}
-{% call ui.header(self.title(), overline="Step 2 of 2") %}
-  This deletes <strong><bdi>{{ display_name }}</bdi></strong>’s account, <bdi>{{ values.email }}</bdi>. It can’t be undone.
-{% endcall %}
+{% call ui.header(self.title(), overline="Step 2 of 2") %}This can’t be undone.{% endcall %}
+<ul class="facts">
+  {% call ui.fact("account", display_name) %}{{ values.email }}{% endcall %}
+</ul>
 <ul class="facts">
   {% if credit_balance %}
   {% call ui.fact("credit", "You will lose %d credit%s"|format(credit_balance, "" if credit_balance == 1 else "s"), tone="credit") %}
@@ -14,7 +15,7 @@
   {% else %}
   {% call ui.fact("credit", "You have no credits to lose", tone="credit") %}Your balance is 0.{% endcall %}
   {% endif %}
-  {% call ui.fact("trash", "Your profile and history are erased", tone="danger") %}
+  {% call ui.fact("trash", "Your history is erased", tone="danger") %}
     Tracks you have waiting leave the queue, without a refund.
   {% endcall %}
   {% call ui.fact("receipt", "Purchase records stay") %}

@@ -3,7 +3,7 @@
 {% block title %}Account deleted{% endblock %}
 
 {% block content %}
-{% call ui.outcome("check", self.title(), "success") %}
+{% call ui.outcome("done", self.title(), "success") %}
   Your profile and history are gone, and you are logged out everywhere. Thanks for the music.
 {% endcall %}
 {% endblock %}

@@ -44,7 +44,8 @@
   <p><strong>Apple or Google</strong> takes your payment, and receives your account’s random ID so that the credits reach you.</p>
   <p><strong>Mapbox</strong> draws the map, so it sees your IP address and the area you view. Its telemetry is turned off.</p>
   <p><strong>Firebase Crashlytics</strong> receives reports of crashes and failed requests, with details of your device and an installation ID. They hold no e-mail or position.</p>
-  <p><strong>Our mail provider</strong> delivers reset codes. <strong>Image hosts</strong> that a venue uses for artwork see your IP address when a cover loads.</p>
+  <p><strong>Our mail provider</strong> delivers reset codes.</p>
+  <p><strong>Image hosts</strong> that a venue uses for artwork see your IP address when a cover loads.</p>
 </section>
 
 <section>

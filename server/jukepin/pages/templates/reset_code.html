@@ -4,11 +4,12 @@
 
 {% block content %}
 {% call ui.header(self.title(), overline="Step 2 of 3") %}
-  If <strong><bdi>{{ values.get("email", "") }}</bdi></strong> has an account, a code is on its way.
+  If this address has an account, we’ve sent it a code:
+  <strong class="account">{{ values.get("email", "") }}</strong>
 {% endcall %}
 {% call ui.form("/auth/password-reset/code") %}
   {{ ui.hidden_field("email") }}
-  {{ ui.field("code", "%d-digit code"|format(RESET_CODE_LENGTH), autocomplete="one-time-code", inputmode="numeric", hint="It works for %d minutes. Check your spam folder too."|format(RESET_CODE_LIFETIME_MIN)) }}
+  {{ ui.field("code", "%d-digit code"|format(RESET_CODE_LENGTH), autocomplete="one-time-code", inputmode="numeric", hint="Valid for %d minutes. Check spam too."|format(RESET_CODE_LIFETIME_MIN)) }}
   <button class="button">Continue</button>
 {% endcall %}
 <div class="alternative">

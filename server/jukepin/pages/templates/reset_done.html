@@ -3,7 +3,7 @@
 {% block title %}Password changed{% endblock %}
 
 {% block content %}
-{% call ui.outcome("check", self.title(), "success") %}
+{% call ui.outcome("done", self.title(), "success") %}
   Open the Jukepin app and sign in with your new password.
 {% endcall %}
 {% endblock %}

@@ -3,7 +3,7 @@
 {% block title %}Reset your password{% endblock %}
 
 {% block content %}
-{% call ui.header(self.title(), overline="Step 1 of 3") %}Enter your account’s e-mail and we’ll send you a code.{% endcall %}
+{% call ui.header(self.title(), overline="Step 1 of 3") %}We’ll e-mail you a code to set a new one.{% endcall %}
 {% call ui.form("/auth/password-reset") %}
   {{ ui.email_field() }}
   <button class="button">Send code</button>
