@@ -28,6 +28,7 @@ export function Chip({label, selected, onPress}: Props) {
           weight="bold"
           color={selected ? 'accentText' : 'textSecondary'}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
           style={styles.label}>
           {label}
         </Text>

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {
   ScrollView,
   type StyleProp,
@@ -16,6 +16,9 @@ import type {Action} from './TextLink';
 
 const MAX_HALO_SIZE = 240;
 const HALO_TO_WINDOW_HEIGHT_RATIO = 0.26;
+const MIN_HALO_SIZE = 80;
+/** About what the title, the message and one action take. */
+const TEXT_HEIGHT = 190;
 
 type Props = {
   title: string;
@@ -39,28 +42,33 @@ export function EmptyState({
   style,
 }: Props) {
   const styles = useStyles();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  // The picture yields to the text when a keyboard or a banner takes the space.
   const haloSize = Math.min(
     MAX_HALO_SIZE,
     useWindowDimensions().height * HALO_TO_WINDOW_HEIGHT_RATIO,
+    viewportHeight - TEXT_HEIGHT,
   );
 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+      onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
       style={style}
       contentContainerStyle={styles.content}>
-      <View style={[styles.ring, {width: haloSize, height: haloSize}]}>
-        <View style={[styles.ring, styles.innerRing]}>
+      {haloSize >= MIN_HALO_SIZE && (
+        <View style={[styles.ring, {width: haloSize, height: haloSize}]}>
           <View style={[styles.ring, styles.innerRing]}>
-            {icon ? (
-              <Icon name={icon} size={haloSize * 0.25} color="accentText" />
-            ) : (
-              <Mark muted size={haloSize * 0.32} />
-            )}
+            <View style={[styles.ring, styles.innerRing]}>
+              {icon ? (
+                <Icon name={icon} size={haloSize * 0.25} color="accentText" />
+              ) : (
+                <Mark muted size={haloSize * 0.32} />
+              )}
+            </View>
           </View>
         </View>
-      </View>
+      )}
       <Text role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </Text>

@@ -88,7 +88,6 @@ export function List<Item>(props: Props<Item>) {
     <ItemCountContext value={itemCountRef}>
       <StaleLayoutBoundary>
         <FlashList
-          automaticallyAdjustKeyboardInsets
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           // The default scrolls to follow a row when the rows are reordered.

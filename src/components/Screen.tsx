@@ -1,6 +1,11 @@
 import {LinearGradient} from 'expo-linear-gradient';
 import type {ReactNode} from 'react';
-import {type StyleProp, View, type ViewStyle} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  type StyleProp,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import {type Edge, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, spacing, useTheme, withAlpha} from '../theme';
@@ -13,6 +18,8 @@ type Props = {
   tint?: string;
   /** The main actions, pinned below the content. */
   footer?: ReactNode;
+  /** Shrinks the content above the keyboard, which an edge-to-edge Android window does not do. */
+  avoidsKeyboard?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -21,6 +28,7 @@ export function Screen({
   edges = ['top'],
   tint,
   footer,
+  avoidsKeyboard = false,
   style,
 }: Props) {
   const styles = useStyles();
@@ -41,7 +49,12 @@ export function Screen({
           style={styles.tint}
         />
       ) : null}
-      <View style={[styles.content, style]}>{children}</View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={avoidsKeyboard}
+        style={styles.content}>
+        <View style={[styles.content, style]}>{children}</View>
+      </KeyboardAvoidingView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );

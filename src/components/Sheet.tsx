@@ -114,6 +114,7 @@ export function Sheet({
           <Animated.View
             style={[
               styles.panel,
+              !visible && styles.closing,
               {
                 paddingBottom: Math.max(insets.bottom, spacing.md),
                 transform: [{translateY}],
@@ -154,6 +155,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surfaceRaised,
   },
+  closing: {pointerEvents: 'none'},
   handle: {
     width: 40,
     height: 5,

@@ -15,6 +15,7 @@ type TrackRowProps = {
   /** Defaults to the artist. */
   subtitle?: ReactNode;
   artworkSize?: number;
+  titleLineCount?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
   highlighted?: boolean;
@@ -25,6 +26,7 @@ export function TrackRow({
   track,
   subtitle,
   artworkSize = DEFAULT_ARTWORK_SIZE,
+  titleLineCount = 1,
   leading,
   trailing,
   highlighted = false,
@@ -39,7 +41,7 @@ export function TrackRow({
       {leading}
       <Artwork track={track} size={artworkSize} />
       <View accessible style={styles.text}>
-        <Text variant="item" numberOfLines={1}>
+        <Text variant="item" numberOfLines={titleLineCount}>
           {track.title}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>

@@ -12,7 +12,9 @@ export const darkColors = {
   onAccent: '#FFFFFF',
   accentText: '#7BA5FF',
   accentViolet: '#7C5CFF',
+  accentFill: '#3D7BFF24',
   credit: '#F5B84B',
+  creditFill: '#F5B84B1F',
   success: '#4ED394',
   danger: '#FF8577',
   pinOnline: '#3D7BFF',
@@ -36,12 +38,16 @@ export const lightColors: Colors = {
   onAccent: '#FFFFFF',
   accentText: '#2254CC',
   accentViolet: '#7C5CFF',
+  accentFill: '#3D7BFF1A',
   credit: '#855400',
+  creditFill: '#FFBE3D3D',
   success: '#116B43',
   danger: '#B3301F',
   pinOnline: '#3D7BFF',
   pinOffline: '#69717F',
 };
+
+const CREDIT_BORDER_BASE = '#E5A52F';
 
 export type Tone = 'accent' | 'credit' | 'success' | 'danger' | 'neutral';
 
@@ -71,11 +77,17 @@ export function getTint(hexColor: string): Tint {
 }
 
 export function getToneTint(colors: Colors, tone: Tone): Tint {
-  // The pale accent text color turns grey when diluted; the pin's blue does not.
+  // These two text colors turn grey when diluted, so their tints have a brighter base.
   if (tone === 'accent') {
     return {
-      backgroundColor: withAlpha(colors.pinOnline, 0.14),
-      borderColor: withAlpha(colors.pinOnline, 0.36),
+      backgroundColor: colors.accentFill,
+      borderColor: withAlpha(colors.pinOnline, 0.34),
+    };
+  }
+  if (tone === 'credit') {
+    return {
+      backgroundColor: colors.creditFill,
+      borderColor: withAlpha(CREDIT_BORDER_BASE, 0.36),
     };
   }
   return getTint(colors[toneColorNames[tone]]);

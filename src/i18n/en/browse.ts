@@ -45,7 +45,7 @@ export const browse = {
   },
   emptyPlaylist: {
     title: 'No tracks to pick yet',
-    message: 'They appear here as soon as the venue adds them.',
+    message: 'They appear as soon as the venue adds some.',
   },
   backToLive: 'Back to Live',
   sheet: {

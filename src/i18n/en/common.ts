@@ -6,7 +6,7 @@ export const common = {
   creditBalance_one: 'Balance: {{count}} credit',
   creditBalance_other: 'Balance: {{count}} credits',
   credits_one: '{{count}} credit',
-  credits_other: '{{count}} credits',
+  credits_other: '{{count, number}} credits',
   dismiss: 'Dismiss',
   free: 'Free',
   loading: 'Loading',

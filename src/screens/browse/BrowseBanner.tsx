@@ -3,9 +3,16 @@ import {StyleSheet} from 'react-native';
 
 import type {LiveSnapshot} from '../../api/types';
 import {Banner, type BannerProps, CREDIT_ICON} from '../../components';
+import {
+  getRequestCredits,
+  isFreeLimitReached,
+} from '../../features/browse/queueRules';
 import {usePlaylistChange} from '../../features/browse/usePlaylistChange';
 import type {TrackList} from '../../features/browse/useTrackList';
-import {findOwnRequest} from '../../features/live/snapshotQueries';
+import {
+  findOwnRequest,
+  type OwnRequest,
+} from '../../features/live/snapshotQueries';
 import {useServerTime} from '../../features/live/useServerTime';
 import {estimateQueuedItem} from '../../features/live/waitEstimates';
 import {selectIsOffline} from '../../store/deviceSlice';
@@ -21,6 +28,19 @@ export function BrowseBanner({snapshot, balance, list}: Props) {
   const isOffline = useAppSelector(selectIsOffline);
   const serverTimeMs = useServerTime();
   const {newPlaylist, acknowledge} = usePlaylistChange(snapshot.activePlaylist);
+
+  function describeOwnRequest({
+    queueItemId,
+    track: {title},
+  }: OwnRequest): string {
+    const estimate = estimateQueuedItem(snapshot, queueItemId, serverTimeMs);
+    return estimate
+      ? t('browse.alreadyQueued.pending', {
+          title,
+          wait: formatApproximateWait(estimate.waitSec),
+        })
+      : t('browse.alreadyQueued.playing', {title});
+  }
 
   function selectBanner(): BannerProps | null {
     if (isOffline) {
@@ -41,6 +61,15 @@ export function BrowseBanner({snapshot, balance, list}: Props) {
         action: {label: t('common.retry'), onPress: list.reload},
       };
     }
+    const ownRequest = findOwnRequest(snapshot);
+    if (ownRequest && isFreeLimitReached(snapshot)) {
+      return {
+        tone: 'info',
+        icon: 'check-circle',
+        title: t('browse.alreadyQueued.title'),
+        message: describeOwnRequest(ownRequest),
+      };
+    }
     if (newPlaylist) {
       return {
         tone: 'info',
@@ -50,38 +79,15 @@ export function BrowseBanner({snapshot, balance, list}: Props) {
         onDismiss: acknowledge,
       };
     }
-    if (snapshot.mode === 'paid') {
-      return balance > 0
-        ? null
-        : {
-            tone: 'warning',
-            icon: CREDIT_ICON,
-            title: t('browse.noCredits.title'),
-            message: t('browse.noCredits.message'),
-          };
+    if (balance < getRequestCredits(snapshot.mode)) {
+      return {
+        tone: 'warning',
+        icon: CREDIT_ICON,
+        title: t('browse.noCredits.title'),
+        message: t('browse.noCredits.message'),
+      };
     }
-
-    const ownRequest = findOwnRequest(snapshot);
-    if (!ownRequest) {
-      return null;
-    }
-    const {title} = ownRequest.track;
-    const estimate = estimateQueuedItem(
-      snapshot,
-      ownRequest.queueItemId,
-      serverTimeMs,
-    );
-    return {
-      tone: 'info',
-      icon: 'check-circle',
-      title: t('browse.alreadyQueued.title'),
-      message: estimate
-        ? t('browse.alreadyQueued.pending', {
-            title,
-            wait: formatApproximateWait(estimate.waitSec),
-          })
-        : t('browse.alreadyQueued.playing', {title}),
-    };
+    return null;
   }
 
   const banner = selectBanner();

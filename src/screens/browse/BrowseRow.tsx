@@ -1,13 +1,15 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import type {Track} from '../../api/types';
 import {Button, Text, TrackRow} from '../../components';
 import {selectAttempt} from '../../features/browse/queueAttemptsSlice';
 import {useAppSelector} from '../../store/hooks';
 import {spacing} from '../../theme';
-import {describeTrack} from './describeTrack';
+import {describeArtist, describeTrack} from './describeTrack';
+
+const NARROW_WINDOW_WIDTH = 350;
 
 export type QueueMarker = 'own' | 'queued' | 'playing';
 
@@ -33,6 +35,9 @@ export const BrowseRow = memo(function BrowseRow({
   onBuyCredits,
 }: Props) {
   const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  // A small phone or large text leaves the title too little room for one line.
+  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
   const attempt = useAppSelector(state =>
     selectAttempt(state, {venueId, trackId: track.id}),
   );
@@ -44,22 +49,25 @@ export const BrowseRow = memo(function BrowseRow({
   return (
     <TrackRow
       track={track}
+      artworkSize={isNarrow ? 44 : undefined}
+      titleLineCount={isNarrow ? 2 : 1}
       subtitle={
-        <>
-          {marker && (
+        marker ? (
+          <>
             <Text variant="caption" weight="bold" color="accentText">
               {t(`browse.row.${marker}`)}
             </Text>
-          )}
-          {marker && ' · '}
-          {describeTrack(track, t)}
-        </>
+            {` · ${describeArtist(track, t)}`}
+          </>
+        ) : (
+          describeTrack(track, t)
+        )
       }
       trailing={
         <Button
           size="small"
           variant="tinted"
-          icon="plus"
+          icon={isNarrow ? undefined : 'plus'}
           label={isPaid ? cost : t('browse.row.queue')}
           accessibilityLabel={
             isPaid

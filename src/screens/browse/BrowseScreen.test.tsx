@@ -78,16 +78,14 @@ describe('the list', () => {
     await renderBrowse({live: {queue: [buildUpNextItem('other', saltwater)]}});
 
     expect(
-      await screen.findByText('In Up Next · Nina Okoye · 3:20'),
+      await screen.findByText('In Up Next · Nina Okoye'),
     ).toBeOnTheScreen();
   });
 
   test('marks the track that the patron has queued', async () => {
     await renderBrowse({live: OWN_REQUEST_PENDING});
 
-    expect(
-      await screen.findByText('Yours · Velvet Static · 4:00'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Yours · Velvet Static')).toBeOnTheScreen();
   });
 });
 
@@ -196,7 +194,7 @@ describe('filters', () => {
     const tracks = Array.from({length: 60}, (_, index) =>
       buildTrack({id: `track-${index}`, title: `Tide ${index}`}),
     );
-    await renderBrowse({tracks: [neonOrchard, ...tracks]});
+    await renderBrowse({tracks: [neonOrchard, saltwater, ...tracks]});
     await selectGenre('Soul');
     await search('tide');
     await waitFor(() =>

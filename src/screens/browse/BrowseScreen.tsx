@@ -70,7 +70,7 @@ export function BrowseScreen({route}: RootStackScreenProps<'Browse'>) {
   }
 
   return (
-    <Screen>
+    <Screen avoidsKeyboard>
       <BrowseHeader venueId={venueId} session={session} list={list} />
       {endReason ? (
         <EmptyState

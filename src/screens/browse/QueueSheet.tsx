@@ -4,7 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Track} from '../../api/types';
 import {announce, Artwork, Banner, Sheet, Text} from '../../components';
-import {useQueueRequest} from '../../features/browse/useQueueRequest';
+import {isQueued, useQueueRequest} from '../../features/browse/useQueueRequest';
 import type {SheetExit} from '../../features/browse/useTrackSelection';
 import {selectIsOffline} from '../../store/deviceSlice';
 import {useAppSelector} from '../../store/hooks';
@@ -12,9 +12,11 @@ import {spacing} from '../../theme';
 import {describeTrack} from './describeTrack';
 import {QueueActions} from './QueueActions';
 import {listNotices} from './queueNotices';
+import {QueueSuccess} from './QueueSuccess';
 import {QueueTerms} from './QueueTerms';
 
 const COMPACT_WINDOW_HEIGHT = 700;
+const MAX_LARGE_TITLE_LENGTH = 30;
 
 type Props = {
   venueId: string;
@@ -27,6 +29,8 @@ type Props = {
 export function QueueSheet({venueId, track, visible, onExit, onClosed}: Props) {
   const {t} = useTranslation();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const hasLargeTitle =
+    !isCompact && track.title.length <= MAX_LARGE_TITLE_LENGTH;
   const isOffline = useAppSelector(selectIsOffline);
   const request = useQueueRequest({venueId, trackId: track.id});
   const {step, isSending} = request;
@@ -51,32 +55,38 @@ export function QueueSheet({venueId, track, visible, onExit, onClosed}: Props) {
       footer={
         <QueueActions request={request} isOffline={isOffline} onExit={onExit} />
       }>
-      <View style={styles.track}>
-        <Artwork track={track} size={isCompact ? 60 : 84} />
-        <View style={styles.trackText}>
-          <Text
-            role="heading"
-            variant={isCompact ? 'heading' : 'title'}
-            numberOfLines={2}>
-            {track.title}
-          </Text>
-          <Text color="textSecondary" numberOfLines={2}>
-            {describeTrack(track, t)}
-          </Text>
-        </View>
-      </View>
-      {isOffline && step.kind === 'review' && (
-        <Banner
-          tone="warning"
-          icon="cloud-off-outline"
-          title={t('common.offlineTitle')}
-          message={t('browse.offlineMessage')}
-        />
+      {notices[0] && isQueued(step) ? (
+        <QueueSuccess track={track} notice={notices[0]} isCompact={isCompact} />
+      ) : (
+        <>
+          <View style={styles.track}>
+            <Artwork track={track} size={isCompact ? 60 : 84} />
+            <View style={styles.trackText}>
+              <Text
+                role="heading"
+                variant={hasLargeTitle ? 'title' : 'heading'}
+                numberOfLines={2}>
+                {track.title}
+              </Text>
+              <Text color="textSecondary" numberOfLines={2}>
+                {describeTrack(track, t)}
+              </Text>
+            </View>
+          </View>
+          {isOffline && step.kind === 'review' && (
+            <Banner
+              tone="warning"
+              icon="cloud-off-outline"
+              title={t('common.offlineTitle')}
+              message={t('browse.offlineMessage')}
+            />
+          )}
+          {notices.map(notice => (
+            <Banner key={notice.title} {...notice} />
+          ))}
+          {step.kind === 'review' && <QueueTerms review={step} />}
+        </>
       )}
-      {notices.map(notice => (
-        <Banner key={notice.title} {...notice} />
-      ))}
-      {step.kind === 'review' && <QueueTerms review={step} />}
     </Sheet>
   );
 }
