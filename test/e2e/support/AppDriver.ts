@@ -105,7 +105,15 @@ export class AppDriver {
   async queueTrack(title: string) {
     await this.getQueueButton(title).click();
     await this.getButton('Confirm').click();
+    await this.getButton('Done').click();
     await expect(this.page.getByRole('dialog')).toBeHidden();
+  }
+
+  /** Requests a track from Live, and returns there. */
+  async queueTrackFromLive(title: string) {
+    await this.openBrowse();
+    await this.queueTrack(title);
+    await this.goBack();
   }
 
   async goBack() {
@@ -143,6 +151,18 @@ export class AppDriver {
 
   getQueueButton(title: string): Locator {
     return this.page.getByRole('button', {name: `Queue ${title}`});
+  }
+
+  getBalanceBadge(balance: number): Locator {
+    return this.page
+      .getByLabel(`Balance: ${balance} credit`)
+      .filter({visible: true});
+  }
+
+  getUpNextRow(title: string): Locator {
+    return this.page
+      .getByTestId('up-next-row')
+      .filter({hasText: title, visible: true});
   }
 
   private async submitCredentials(buttonName: string, password: string) {

@@ -67,7 +67,15 @@ async function servePreview(dataDirectory: string): Promise<Server> {
     const exportOptions = ['--output-dir', directory];
     await runCommand('npm', ['run', 'export:preview', '--', ...exportOptions]);
   }
-  const server = createServer(sirv(directory)).listen(0, '127.0.0.1');
+  const serveFile = sirv(directory);
+  const server = createServer((request, response) => {
+    // Chromium requests this by itself, and would log a 404 as a console error.
+    if (request.url === '/favicon.ico') {
+      response.writeHead(204).end();
+    } else {
+      serveFile(request, response);
+    }
+  }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return server;
 }

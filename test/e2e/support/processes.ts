@@ -14,8 +14,8 @@ type Variables = Record<string, string>;
 function getPythonPath(): string {
   process.env.E2E_PYTHON ??= execFileSync(
     'poetry',
-    ['-C', 'server', 'env', 'info', '--executable'],
-    {cwd: REPOSITORY_ROOT, encoding: 'utf8'},
+    ['run', 'python', '-c', 'import sys; print(sys.executable)'],
+    {cwd: path.join(REPOSITORY_ROOT, 'server'), encoding: 'utf8'},
   ).trim();
   return process.env.E2E_PYTHON;
 }
