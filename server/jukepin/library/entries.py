@@ -35,6 +35,7 @@ from jukepin.library.writes import (
 
 COPIED_COLUMNS = {
     "search_text": LibraryTrack.search_text,
+    "search_grams": LibraryTrack.search_grams,
     "sort_title": LibraryTrack.sort_title,
     "genre": LibraryTrack.genre,
     "genre_keys": LibraryTrack.genre_keys,
@@ -102,6 +103,16 @@ async def replace_manual_entries(
                 build_key_filter(PlaylistEntry.track_key, removed_keys),
             ),
         )
+
+
+async def refresh_track_counts(write: LibraryWrite) -> None:
+    entry_count = select(func.count()).where(PlaylistEntry.playlist_key == LibraryPlaylist.key)
+    await write.session.execute(
+        update(LibraryPlaylist)
+        .where(build_key_filter(LibraryPlaylist.key, write.changed_playlist_keys))
+        .values(track_count=entry_count.scalar_subquery())
+        .execution_options(synchronize_session=False)
+    )
 
 
 async def _load_positions(write: LibraryWrite, playlist_key: UUID) -> dict[UUID, int | None]:

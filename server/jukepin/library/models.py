@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID, uuid5
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, Text, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -39,6 +39,7 @@ class LibraryTrack(Base):
     artwork_url: Mapped[str | None]
     sort_title: Mapped[str] = mapped_column(Text(collation="C"))
     search_text: Mapped[str]
+    search_grams: Mapped[list[int]] = mapped_column(ARRAY(Integer))
     artist_keys: Mapped[list[str]] = mapped_column(ARRAY(Text))
     genre_keys: Mapped[list[str]] = mapped_column(ARRAY(Text))
 
@@ -56,6 +57,7 @@ class LibraryPlaylist(Base):
     id: Mapped[str] = mapped_column(Text(collation="C"))
     name: Mapped[str]
     kind: Mapped[PlaylistKind]
+    track_count: Mapped[int] = mapped_column(default=0)
     rule: Mapped[dict[str, list[str]] | None] = mapped_column(JSONB(none_as_null=True))
     artist_keys: Mapped[list[str]] = mapped_column(ARRAY(Text))
     genre_keys: Mapped[list[str]] = mapped_column(ARRAY(Text))
@@ -71,10 +73,9 @@ class PlaylistEntry(Base):
     __table_args__ = (
         Index(None, "playlist_key", "sort_title", "track_key"),
         Index(
-            "ix_playlist_entries_search_text_trigram",
-            "search_text",
+            None,
+            "search_grams",
             postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
             # Every search scans the whole list of pending index entries; the unit is kilobytes.
             postgresql_with={"gin_pending_list_limit": 512},
         ),
@@ -92,3 +93,4 @@ class PlaylistEntry(Base):
     sort_title: Mapped[str] = mapped_column(Text(collation="C"))
     genre: Mapped[str]
     genre_keys: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    search_grams: Mapped[list[int]] = mapped_column(ARRAY(Integer))

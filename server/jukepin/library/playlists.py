@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from jukepin.library.entries import (
     delete_playlist_entries,
+    refresh_track_counts,
     replace_manual_entries,
     replace_smart_entries,
 )
@@ -55,6 +56,7 @@ async def save_playlist(
         await replace_smart_entries(write, key)
     else:
         await replace_manual_entries(write, key, requested_ids)
+    await refresh_track_counts(write)
 
     [saved] = await _build_playlists(write.session, [playlist])
     known_ids = set(saved.track_ids)
@@ -71,22 +73,19 @@ async def list_playlists(
     session: AsyncSession, venue_id: UUID, *, cursor: str | None, limit: int
 ) -> Page[Playlist]:
     """List playlists by id. A page ends early once it holds MAX_PLAYLIST_TRACK_COUNT track ids."""
-    track_count = select(func.count()).where(PlaylistEntry.playlist_key == LibraryPlaylist.key)
-    statement = select(LibraryPlaylist, track_count.scalar_subquery()).where(
-        LibraryPlaylist.venue_id == venue_id
-    )
+    statement = select(LibraryPlaylist).where(LibraryPlaylist.venue_id == venue_id)
     if cursor:
         statement = statement.where(LibraryPlaylist.id > decode_cursor(cursor, EXTERNAL_ID_KEY))
-    rows = (await session.execute(statement.order_by(LibraryPlaylist.id).limit(limit + 1))).all()
+    rows = (await session.scalars(statement.order_by(LibraryPlaylist.id).limit(limit + 1))).all()
 
     page_size = page_track_count = 0
-    for _, playlist_track_count in rows[:limit]:
+    for playlist in rows[:limit]:
         page_size += 1
-        page_track_count += playlist_track_count
+        page_track_count += playlist.track_count
         if page_track_count >= MAX_PLAYLIST_TRACK_COUNT:
             break
 
-    playlists, next_cursor = split_page([row[0] for row in rows], page_size, lambda row: row.id)
+    playlists, next_cursor = split_page(rows, page_size, lambda row: row.id)
     return Page(items=await _build_playlists(session, playlists), next_cursor=next_cursor)
 
 

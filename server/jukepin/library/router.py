@@ -11,7 +11,7 @@ from jukepin.auth.dependencies import PatronDep
 from jukepin.checkins.errors import NotCheckedInError
 from jukepin.checkins.service import build_check_in_exists
 from jukepin.errors import UnauthorizedError, describe_errors
-from jukepin.library.browse import list_playlist_genres, search_playlist_tracks
+from jukepin.library.browse import BrowsedPlaylist, list_playlist_genres, search_playlist_tracks
 from jukepin.library.metadata import MAX_TEXT_LENGTH
 from jukepin.library.models import derive_key
 from jukepin.library.schemas import Genre, TrackPage
@@ -38,9 +38,9 @@ async def browse_tracks(
     limit: LimitQuery = DEFAULT_PAGE_LIMIT,
 ) -> TrackPage:
     async with resources.read() as session:
-        playlist_key = await get_browsable_playlist_key(session, patron.patron_id, venue_id)
+        playlist = await get_browsed_playlist(session, patron.patron_id, venue_id)
         return await search_playlist_tracks(
-            session, playlist_key, query=q, genre=genre, cursor=cursor, limit=limit
+            session, playlist, query=q, genre=genre, cursor=cursor, limit=limit
         )
 
 
@@ -49,13 +49,13 @@ async def browse_genres(
     venue_id: UUID, patron: PatronDep, resources: ResourcesDep
 ) -> ItemList[Genre]:
     async with resources.read() as session:
-        playlist_key = await get_browsable_playlist_key(session, patron.patron_id, venue_id)
-        return ItemList(items=await list_playlist_genres(session, playlist_key))
+        playlist = await get_browsed_playlist(session, patron.patron_id, venue_id)
+        return ItemList(items=await list_playlist_genres(session, playlist.key))
 
 
-async def get_browsable_playlist_key(
+async def get_browsed_playlist(
     session: AsyncSession, patron_id: UUID, venue_id: UUID
-) -> UUID:
+) -> BrowsedPlaylist:
     playlist_id = await session.scalar(
         select(Venue.active_playlist_id).where(
             Venue.id == venue_id, build_check_in_exists(patron_id, venue_id)
@@ -64,4 +64,4 @@ async def get_browsable_playlist_key(
     # A venue with a check-in is online, so it has an active playlist.
     if playlist_id is None:
         raise NotCheckedInError
-    return derive_key(venue_id, playlist_id)
+    return BrowsedPlaylist(venue_id, derive_key(venue_id, playlist_id))

@@ -49,6 +49,9 @@ class Track(ApiModel):
 
 class TrackPage(Page[Track]):
     total_count: int = Field(description="The number of matching tracks over all pages")
+    is_total_count_capped: bool = Field(
+        description="True when a search has more matches than `totalCount`"
+    )
 
 
 class Genre(ApiModel):

@@ -9,8 +9,14 @@ from sqlalchemy import Text, bindparam, cast, column, delete, func, select
 from sqlalchemy.dialects.postgresql import JSON, Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from jukepin.library.entries import add_track_entries, delete_track_entries, refresh_track_entries
+from jukepin.library.entries import (
+    add_track_entries,
+    delete_track_entries,
+    refresh_track_counts,
+    refresh_track_entries,
+)
 from jukepin.library.errors import LibraryLimitExceededError
+from jukepin.library.grams import hash_text_grams
 from jukepin.library.metadata import build_artist_keys, build_genre_keys
 from jukepin.library.models import LibraryTrack, derive_key
 from jukepin.library.schemas import EXTERNAL_ID_KEY, Track, TrackInput, TrackUpsertResult
@@ -41,6 +47,7 @@ async def upsert_tracks(write: LibraryWrite, tracks: list[TrackInput]) -> TrackU
     if created_count:
         await _check_track_limit(write)
     write.changed_row_count += created_count
+    await refresh_track_counts(write)
     return TrackUpsertResult(
         created_count=created_count,
         updated_count=updated_count,
@@ -60,6 +67,7 @@ async def delete_tracks(write: LibraryWrite, track_ids: list[str]) -> list[str]:
             .returning(LibraryTrack.id)
             .execution_options(synchronize_session=False)
         )
+    await refresh_track_counts(write)
     return deleted_ids
 
 
@@ -94,7 +102,7 @@ async def _write_changed_tracks(
             tags["artwork_url"] = stored_tags["artwork_url"]
         if tags != stored_tags:
             (updated_keys if stored_tags else created_keys).append(key)
-            rows.append({"key": key, "venue_id": write.venue_id, **tags, **_derive_columns(track)})
+            rows.append({"key": key, **tags, **_derive_columns(write.venue_id, track)})
 
     if rows:
         connection = await write.session.connection()
@@ -102,10 +110,13 @@ async def _write_changed_tracks(
     return created_keys, updated_keys
 
 
-def _derive_columns(track: TrackInput) -> dict[str, Any]:
+def _derive_columns(venue_id: UUID, track: TrackInput) -> dict[str, Any]:
+    search_text = normalize_search_text(f"{track.title} {track.artist}")
     return {
+        "venue_id": venue_id,
         "sort_title": (normalize_name(track.title) or track.title)[:MAX_SORT_TITLE_LENGTH],
-        "search_text": normalize_search_text(f"{track.title} {track.artist}"),
+        "search_text": search_text,
+        "search_grams": hash_text_grams(venue_id, search_text),
         "artist_keys": build_artist_keys(track.artist),
         "genre_keys": build_genre_keys(track.genre),
     }

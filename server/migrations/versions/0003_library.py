@@ -23,6 +23,7 @@ def upgrade() -> None:
         sa.Column("artwork_url", sa.Text(), nullable=True),
         sa.Column("sort_title", sa.Text(collation="C"), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("search_grams", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.Column("artist_keys", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("genre_keys", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.UniqueConstraint("venue_id", "id"),
@@ -37,6 +38,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Text(collation="C"), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("track_count", sa.Integer(), nullable=False),
         sa.Column("rule", postgresql.JSONB(), nullable=True),
         sa.Column("artist_keys", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("genre_keys", postgresql.ARRAY(sa.Text()), nullable=False),
@@ -63,18 +65,20 @@ def upgrade() -> None:
         sa.Column("sort_title", sa.Text(collation="C"), nullable=False),
         sa.Column("genre", sa.Text(), nullable=False),
         sa.Column("genre_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("search_grams", postgresql.ARRAY(sa.Integer()), nullable=False),
     )
+    # Without statistics, the planner treats every gram as rare and always uses their index.
+    op.execute("ALTER TABLE playlist_entries ALTER COLUMN search_grams SET STATISTICS 0")
     op.create_index(
         "ix_playlist_entries_playlist_key_sort_title_track_key",
         "playlist_entries",
         ["playlist_key", "sort_title", "track_key"],
     )
     op.create_index(
-        "ix_playlist_entries_search_text_trigram",
+        "ix_playlist_entries_search_grams",
         "playlist_entries",
-        ["search_text"],
+        ["search_grams"],
         postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_with={"gin_pending_list_limit": 512},
     )
 

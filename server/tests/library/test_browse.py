@@ -7,6 +7,7 @@ from tests.support.library import (
     activate_tracks,
     browse_genres,
     browse_track_ids,
+    delete_tracks,
     put_smart_playlist,
 )
 
@@ -83,12 +84,56 @@ async def test_total_count_covers_the_matches_of_all_pages(player, patron):
     assert (first_page["totalCount"], last_page["totalCount"]) == (3, 3)
 
 
+async def count_tracks(patron, player, **params):
+    page = await patron.get_json(f"/venues/{player.venue_id}/tracks", **params)
+    return page["totalCount"], page["isTotalCountCapped"]
+
+
+@pytest.mark.parametrize(
+    ("params", "expected"),
+    [
+        ({"q": "title"}, (1000, True)),
+        ({"q": "otto"}, (1000, False)),
+        ({"genre": "soul"}, (1001, False)),
+        ({}, (1001, False)),
+    ],
+)
+async def test_only_a_search_stops_counting_at_1000(player, patron, params, expected):
+    tracks = [build_track(str(number), artist="Otto") for number in range(1000)]
+    await activate_tracks(player, [*tracks, build_track("last")])
+
+    assert await count_tracks(patron, player, **params) == expected
+
+
+async def test_a_search_with_a_capped_count_lists_every_match(player, patron, monkeypatch):
+    monkeypatch.setattr("jukepin.library.browse.MAX_MATCH_COUNT", 1)
+    await activate_tagged_tracks(player, "title", ["Blue 3", "Blue 2", "Blue 1", "Amber"])
+
+    track_ids = await browse_track_ids(patron, player, q="blue", limit=2)
+
+    assert track_ids == ["Blue 1", "Blue 2", "Blue 3"]
+
+
+async def test_total_count_follows_added_tracks(player, patron):
+    await put_smart_playlist(player, genres=["Soul"])
+
+    await player.upsert_tracks([build_track("t6")])
+
+    assert await count_tracks(patron, player) == (6, False)
+
+
+async def test_total_count_follows_deleted_tracks(player, patron):
+    await delete_tracks(player, ["t1"])
+
+    assert await count_tracks(patron, player) == (2, False)
+
+
 async def test_an_empty_playlist_is_an_empty_page(player, patron):
     await put_smart_playlist(player)
 
     page = await patron.get_json(f"/venues/{player.venue_id}/tracks")
 
-    assert page == {"items": [], "nextCursor": None, "totalCount": 0}
+    assert page == {"items": [], "nextCursor": None, "totalCount": 0, "isTotalCountCapped": False}
 
 
 async def test_filters_by_a_genre_component(player, patron):

@@ -1,0 +1,34 @@
+"""The index terms of track search: hashes of the characters and character pairs of a text.
+
+pg_trgm cannot serve queries of one or two characters, which every search starts with and which are
+whole words in Chinese and Japanese. Each venue has hashes of its own, so the cost of a search does
+not grow with other venues' libraries. The index only selects candidates; LIKE decides the match.
+"""
+
+from uuid import UUID
+from zlib import crc32
+
+from jukepin.text import parse_search_terms
+
+
+def hash_text_grams(venue_id: UUID, search_text: str) -> list[int]:
+    return _hash_grams(venue_id, set(search_text) | _split_pairs(search_text))
+
+
+def hash_query_grams(venue_id: UUID, query: str) -> list[int]:
+    """Return hashes that every search text that matches `query` has."""
+    grams: set[str] = set()
+    for spellings in parse_search_terms(query):
+        shared_pairs = set.intersection(*map(_split_pairs, spellings))
+        grams |= shared_pairs or set.intersection(*map(set, spellings))
+    return _hash_grams(venue_id, grams)
+
+
+def _split_pairs(text: str) -> set[str]:
+    return {text[index : index + 2] for index in range(len(text) - 1)}
+
+
+def _hash_grams(venue_id: UUID, grams: set[str]) -> list[int]:
+    seed = crc32(venue_id.bytes)
+    # The shift fits the hash into a signed 32-bit column.
+    return [crc32(gram.encode(), seed) >> 1 for gram in grams if " " not in gram]
