@@ -1,7 +1,8 @@
 """Runs an operator command's use case, and reports its expected failures in one line."""
 
 import asyncio
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager
 from typing import NoReturn, TypeVar
 
 import typer
@@ -21,6 +22,26 @@ def exit_with_error(message: str) -> NoReturn:
     raise typer.Exit(2)
 
 
+def describe_validation_error(error: ValidationError) -> str:
+    """Name each invalid field; a setting is named by its environment variable."""
+    format_name = str.upper if error.title.endswith("Settings") else str
+    return "; ".join(
+        f"{format_name(str(item['loc'][0]))}: {item['msg']}" for item in error.errors()
+    )
+
+
+@contextmanager
+def exit_on_expected_error() -> Iterator[None]:
+    try:
+        yield
+    except ValidationError as error:
+        exit_with_error(describe_validation_error(error))
+    except ApiError as error:
+        exit_with_error(error.message)
+    except OperationalError as error:
+        exit_with_error(f"DATABASE_URL: {str(error.orig).splitlines()[0]}")
+
+
 def run_command(use_case: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
     async def run_in_transaction() -> ResultT:
         connections = Connections(ConnectionSettings())
@@ -30,11 +51,5 @@ def run_command(use_case: Callable[[AsyncSession], Awaitable[ResultT]]) -> Resul
         finally:
             await connections.close()
 
-    try:
+    with exit_on_expected_error():
         return asyncio.run(run_in_transaction())
-    except ValidationError as error:
-        exit_with_error("; ".join(f"{item['loc'][0]}: {item['msg']}" for item in error.errors()))
-    except ApiError as error:
-        exit_with_error(error.message)
-    except OperationalError as error:
-        exit_with_error(f"DATABASE_URL: {str(error.orig).splitlines()[0]}")

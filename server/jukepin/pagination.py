@@ -17,7 +17,7 @@ DEFAULT_PAGE_LIMIT = 50
 RowT = TypeVar("RowT")
 KeyT = TypeVar("KeyT")
 
-CursorQuery = Annotated[str | None, Query(max_length=16_384)]
+CursorQuery = Annotated[str | None, Query(max_length=4_096)]
 LimitQuery = Annotated[int, Query(ge=1, le=200)]
 
 HISTORY_KEY: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[AwareDatetime, UUID])

@@ -1,0 +1,34 @@
+"""`jukepin serve`: uvicorn with the options that the API depends on."""
+
+from typing import Annotated, Any
+
+import typer
+import uvicorn
+
+from jukepin.commands import exit_on_expected_error
+from jukepin.settings import Settings
+
+UVICORN_OPTIONS: dict[str, Any] = {
+    # The app logs its own requests; uvicorn's access log would include query strings.
+    "access_log": False,
+    "log_config": None,
+    "server_header": False,
+    "timeout_graceful_shutdown": 15,
+    # Longer than a load balancer's usual idle timeout of 60 s, so the balancer closes first.
+    "timeout_keep_alive": 75,
+    # Clients send nothing on a socket, and compression doubles the memory of each connection.
+    "ws_max_size": 1024,
+    "ws_per_message_deflate": False,
+}
+
+
+def serve_api(
+    host: str = "127.0.0.1",
+    port: int = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="Usually one for each CPU core")] = 1,
+) -> None:
+    """Run the production API."""
+    # Checked here, or each worker would fail with a traceback and be restarted.
+    with exit_on_expected_error():
+        Settings()
+    uvicorn.run("jukepin.main:app", host=host, port=port, workers=workers, **UVICORN_OPTIONS)
