@@ -81,7 +81,7 @@ class AppStoreSigner:
     def sign_payload(self, payload):
         chain = [self.leaf, self.intermediate, self.root]
         headers = {"x5c": [b64encode(link.certificate_der).decode() for link in chain]}
-        return jwt.encode(payload, self.leaf.key, "ES256", headers)
+        return jwt.encode(payload, jwt.Key.load(self.leaf.key, "ES256"), "ES256", headers)
 
     def sign_transaction(self, patron, **fields):
         defaults = {

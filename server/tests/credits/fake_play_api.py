@@ -68,7 +68,7 @@ class FakePlayApi:
     async def create_access_token(self, assertion: Annotated[str, Form()]):
         claims = jwt.decode(
             assertion,
-            SERVICE_ACCOUNT_KEY.public_key(),
+            jwt.Key.load(SERVICE_ACCOUNT_KEY.public_key(), "RS256"),
             algorithms=["RS256"],
             options={"verify_aud": False},
         )

@@ -15,6 +15,7 @@ from jukepin.resources import Services
 from tests.credits.fake_play_api import PACKAGE_NAME, FakePlayApi, write_service_account_file
 from tests.support.credits import get_balance, list_purchase_statuses, post_receipt
 from tests.support.drivers import read_error, read_json
+from tests.support.mail import run_queued_tasks
 from tests.support.server import serve_app
 
 
@@ -185,10 +186,10 @@ async def test_an_unreachable_api_is_logged_without_the_token(play_url, tmp_path
     ]
 
 
-async def test_consumes_a_credited_purchase_and_deletes_its_token(resources, play, buyer):
-    purchase = read_json(await post_token(buyer, play.add_purchase(buyer)))
+async def test_a_task_consumes_a_credited_purchase_and_deletes_its_token(resources, play, buyer):
+    await post_token(buyer, play.add_purchase(buyer))
 
-    await consume_pending_purchases(resources, UUID(purchase["id"]))
+    await run_queued_tasks(resources)
 
     assert (play.consumed_tokens, await list_stored_tokens(resources)) == (["token-1"], [])
 

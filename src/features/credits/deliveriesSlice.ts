@@ -39,8 +39,10 @@ export const deliveriesSlice = createSlice({
   },
   selectors: {
     selectDeliveries: deliveries => deliveries,
-    selectHasUndelivered: deliveries =>
-      Object.values(deliveries).some(({status}) => status === 'undelivered'),
+    selectUndeliveredPackId: deliveries =>
+      Object.values(deliveries).find(
+        delivery => delivery.status === 'undelivered',
+      )?.transaction.packId,
     selectDeliveredCredits: deliveries =>
       Object.values(deliveries).reduce(
         (sum, delivery) =>
@@ -51,5 +53,8 @@ export const deliveriesSlice = createSlice({
 });
 
 export const {deliveryEnded} = deliveriesSlice.actions;
-export const {selectDeliveredCredits, selectDeliveries, selectHasUndelivered} =
-  deliveriesSlice.selectors;
+export const {
+  selectDeliveredCredits,
+  selectDeliveries,
+  selectUndeliveredPackId,
+} = deliveriesSlice.selectors;

@@ -4,6 +4,7 @@ import {selectIsOffline} from '../../store/deviceSlice';
 import {useAppSelector} from '../../store/hooks';
 import {useGetMeQuery} from '../profile/profileApi';
 import {useGetPackCatalogQuery} from './creditsApi';
+import {selectUndeliveredPackId} from './deliveriesSlice';
 import {useCheckout} from './useCheckout';
 
 export type BuyCredits = ReturnType<typeof useBuyCredits>;
@@ -17,13 +18,14 @@ export function useBuyCredits(venueId: string | undefined) {
     {refetchOnMountOrArgChange: true},
   );
   const {buyPack, ...checkoutControls} = useCheckout();
+  const undeliveredPackId = useAppSelector(selectUndeliveredPackId);
   const [chosenPackId, selectPack] = useState<string>();
 
   const me = meQuery.data;
   // A purchase carries the patron's id, so no pack is offered before the profile loads.
   const offers = me && catalogQuery.data?.offers;
   const selectedOffer =
-    offers?.find(offer => offer.id === chosenPackId) ??
+    offers?.find(offer => offer.id === (undeliveredPackId ?? chosenPackId)) ??
     offers?.[Math.floor((offers.length - 1) / 2)];
   const isFetching = meQuery.isFetching || catalogQuery.isFetching;
 

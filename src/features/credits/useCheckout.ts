@@ -6,7 +6,7 @@ import {
   type Delivery,
   type RefusalCode,
   selectDeliveredCredits,
-  selectHasUndelivered,
+  selectUndeliveredPackId,
 } from './deliveriesSlice';
 import {deliverTransaction, deliverUnfinishedPurchases} from './delivery';
 
@@ -34,7 +34,7 @@ type CheckoutControls = {
 export function useCheckout(): CheckoutControls {
   const dispatch = useAppDispatch();
   const {billing, crashReporter} = useServices();
-  const hasUndelivered = useAppSelector(selectHasUndelivered);
+  const undeliveredPackId = useAppSelector(selectUndeliveredPackId);
   const deliveredCredits = useAppSelector(selectDeliveredCredits);
   const [creditsDeliveredBeforeMount] = useState(deliveredCredits);
   const [lastAction, setLastAction] = useState<Checkout>({status: 'idle'});
@@ -83,7 +83,7 @@ export function useCheckout(): CheckoutControls {
     if (credits > 0) {
       return {status: 'succeeded', credits};
     }
-    return hasUndelivered ? {status: 'undelivered'} : lastAction;
+    return undeliveredPackId ? {status: 'undelivered'} : lastAction;
   }
 
   return {

@@ -31,20 +31,20 @@ export const credits = {
       message: 'Reconnect to buy credits.',
     },
     storeUnavailable: {
-      title: 'The store isn’t available',
-      message: 'Check that you’re signed in to your phone’s app store.',
+      title: 'Your app store isn’t available',
+      message: 'Check that you’re signed in to it.',
     },
     pendingApproval: {
-      title: 'Waiting for approval',
-      message: 'Your credits arrive once the payment is approved.',
+      title: 'Your payment needs approval',
+      message: 'Your credits arrive once it’s approved.',
     },
     undelivered: {
       title: 'Paid, but not added yet',
-      message: 'Your payment is safe. You won’t be charged twice.',
+      message: 'Try again. You won’t be charged twice.',
     },
     undeliveredOffline: {
       title: 'Paid, but not added yet',
-      message: 'Your credits arrive as soon as you’re back online.',
+      message: 'Your credits arrive once you reconnect.',
     },
     cancelled: {
       title: 'Purchase cancelled',

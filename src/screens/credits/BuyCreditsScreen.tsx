@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {type ReactNode, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 
 import {
   Button,
@@ -18,7 +18,6 @@ import type {RootStackScreenProps} from '../../navigation/types';
 import {spacing} from '../../theme';
 import {BalanceSummary} from './BalanceSummary';
 import {CheckoutActions} from './CheckoutActions';
-import {CheckoutNotice} from './CheckoutNotice';
 import {COIN_COLOR} from './Coin';
 import {CreditTerms} from './CreditTerms';
 import {PackList, PackListSkeleton} from './PackList';
@@ -26,13 +25,18 @@ import {PurchaseSuccess} from './PurchaseSuccess';
 
 const SUCCESS_DISPLAY_MS = 2000;
 
+/** Above this scale, a pinned notice and its buttons would cover a small screen. */
+const MAX_PINNED_FONT_SCALE = 1.3;
+
 export function BuyCreditsScreen({
   navigation,
   route,
 }: RootStackScreenProps<'BuyCredits'>) {
   const {t} = useTranslation();
   const buyCredits = useBuyCredits(route.params?.venueId);
-  const {checkout, isOffline, isStoreUnavailable, loadError} = buyCredits;
+  const {checkout, loadError} = buyCredits;
+  const areActionsPinned =
+    useWindowDimensions().fontScale <= MAX_PINNED_FONT_SCALE;
   const hasSucceeded = checkout.status === 'succeeded';
   const closeScreen = useCallback(() => navigation.goBack(), [navigation]);
 
@@ -45,19 +49,11 @@ export function BuyCreditsScreen({
     }, [closeScreen, hasSucceeded]),
   );
 
+  const actions = <CheckoutActions buyCredits={buyCredits} />;
   const footer = hasSucceeded ? (
     <Button label={t('credits.actions.done')} onPress={closeScreen} />
   ) : (
-    !loadError && (
-      <>
-        <CheckoutNotice
-          checkout={checkout}
-          isOffline={isOffline}
-          isStoreUnavailable={isStoreUnavailable}
-        />
-        <CheckoutActions buyCredits={buyCredits} />
-      </>
-    )
+    !loadError && areActionsPinned && actions
   );
 
   return (
@@ -67,12 +63,17 @@ export function BuyCreditsScreen({
         backIcon="close"
         onBack={closeScreen}
       />
-      <BuyCreditsContent buyCredits={buyCredits} />
+      <BuyCreditsContent
+        buyCredits={buyCredits}
+        inlineActions={!areActionsPinned && actions}
+      />
     </Screen>
   );
 }
 
-function BuyCreditsContent({buyCredits}: {buyCredits: BuyCredits}) {
+type ContentProps = {buyCredits: BuyCredits; inlineActions: ReactNode};
+
+function BuyCreditsContent({buyCredits, inlineActions}: ContentProps) {
   const {t} = useTranslation();
   const {balance, checkout, isOffline, loadError, offers} = buyCredits;
 
@@ -111,6 +112,7 @@ function BuyCreditsContent({buyCredits}: {buyCredits: BuyCredits}) {
         <PackListSkeleton />
       )}
       <CreditTerms />
+      {inlineActions}
     </ScrollView>
   );
 }

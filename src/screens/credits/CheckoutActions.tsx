@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components';
 import type {BuyCredits} from '../../features/credits/useBuyCredits';
 import {spacing} from '../../theme';
+import {CheckoutNotice} from './CheckoutNotice';
 
 type Props = {buyCredits: BuyCredits};
 
@@ -14,6 +15,11 @@ export function CheckoutActions({buyCredits}: Props) {
 
   return (
     <View style={styles.actions}>
+      <CheckoutNotice
+        checkout={checkout}
+        isOffline={isOffline}
+        isStoreUnavailable={buyCredits.isStoreUnavailable}
+      />
       <MainAction buyCredits={buyCredits} />
       <Button
         variant="ghost"

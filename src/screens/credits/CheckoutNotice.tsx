@@ -1,8 +1,10 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {announce, Banner, type BannerProps} from '../../components';
 import type {Checkout} from '../../features/credits/useCheckout';
+import {spacing} from '../../theme';
 
 const APPEARANCES = {
   cancelled: {tone: 'info'},
@@ -68,5 +70,9 @@ function AnnouncedBanner(props: BannerProps) {
   const {title, message} = props;
   useEffect(() => announce(`${title}. ${message}`), [title, message]);
 
-  return <Banner {...props} />;
+  return <Banner {...props} style={styles.banner} />;
 }
+
+const styles = StyleSheet.create({
+  banner: {marginBottom: spacing.sm},
+});

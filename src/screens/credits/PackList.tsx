@@ -77,7 +77,8 @@ function PackOption({offer, isSelected, disabled, onPress}: PackOptionProps) {
         .filter(Boolean)
         .join(', ')}
       disabled={disabled}
-      onPress={onPress}>
+      onPress={onPress}
+      style={styles.backdrop}>
       <Card
         tone={isSelected ? 'accent' : undefined}
         style={[
@@ -128,6 +129,8 @@ export function PackListSkeleton() {
 
 const useStyles = createThemedStyles(({colors}) => ({
   list: {gap: 10},
+  // Keeps the screen's gradient from showing through the selected card's tint.
+  backdrop: {borderRadius: radii.card, backgroundColor: colors.surface},
   option: {
     minHeight: 72,
     flexDirection: 'row',

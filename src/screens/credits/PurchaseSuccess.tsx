@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, View} from 'react-native';
+import {Animated, ScrollView, View} from 'react-native';
 
 import {
   announce,
@@ -43,7 +43,7 @@ export function PurchaseSuccess({credits, balance}: Props) {
   }, [scale]);
 
   return (
-    <View style={styles.content}>
+    <ScrollView contentContainerStyle={styles.content}>
       <Animated.View style={[styles.ring, {transform: [{scale}]}]}>
         <View style={styles.ring}>
           <View>
@@ -64,13 +64,13 @@ export function PurchaseSuccess({credits, balance}: Props) {
       <Text color="textSecondary" align="center" style={styles.balance}>
         {balance !== undefined && t('common.creditBalance', {count: balance})}
       </Text>
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
   content: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
