@@ -39,6 +39,18 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{uses24hourClock: false}],
 }));
 
+// React Navigation sets this component's state from a timer that no test can await.
+const printError = console.error;
+console.error = (...values: unknown[]) => {
+  const [format, componentName] = values;
+  if (!(
+    String(format).includes('not wrapped in act') &&
+    componentName === 'BottomTabView'
+  )) {
+    printError(...values);
+  }
+};
+
 // The default of one second is too short on a loaded machine.
 configure({asyncUtilTimeout: 10_000});
 

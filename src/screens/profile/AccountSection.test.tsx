@@ -42,6 +42,16 @@ describe('Log out', () => {
     ).toBeOnTheScreen();
   });
 
+  test('promises no check-out while the device is offline', async () => {
+    const {services} = await openSheet('Log out', {
+      me: buildMe({checkIn: buildCheckIn()}),
+    });
+
+    await act(async () => services.connectivity.setOnline(false));
+
+    expect(screen.queryByText(/checks you out/)).toBeNull();
+  });
+
   test('revokes the token', async () => {
     const {api} = await openSheet('Log out');
 

@@ -75,7 +75,7 @@ export function AccountSection({me}: {me: Me | undefined}) {
       </View>
       <LogOutSheet
         visible={openSheet === 'logOut'}
-        venueName={me?.checkIn?.venueName}
+        venueName={isOffline ? undefined : me?.checkIn?.venueName}
         onDismiss={() => setOpenSheet(null)}
       />
       <DeleteAccountSheet

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {
   buildPage,
@@ -33,6 +33,7 @@ async function scrollToSecondPage(secondPage: unknown) {
     routes: {[REQUESTS_ROUTE]: createPagedHandler(secondPage)},
   });
   fireEvent(await screen.findByTestId('history-list'), 'endReached');
+  await act(async () => {});
   return context;
 }
 

@@ -6,7 +6,7 @@ import {useAppDispatch} from '../../store/hooks';
 
 type Props = {
   visible: boolean;
-  /** The venue at which the patron is checked in. */
+  /** The venue whose check-in will end. Offline, the server cannot be told to end it. */
   venueName: string | undefined;
   onDismiss: () => void;
 };

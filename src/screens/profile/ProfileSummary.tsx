@@ -22,6 +22,7 @@ type Props = {me: Me; isBuyDisabled: boolean; onBuyCredits: () => void};
 
 export function ProfileSummary({me, isBuyDisabled, onBuyCredits}: Props) {
   const {t} = useTranslation();
+  const {isDark} = useTheme();
 
   return (
     <View style={styles.summary}>
@@ -52,7 +53,8 @@ export function ProfileSummary({me, isBuyDisabled, onBuyCredits}: Props) {
           label={t(
             me.creditBalance > 0 ? 'profile.buyMore' : 'profile.buyCredits',
           )}
-          variant="tinted"
+          // Translucent blue turns grey over the light theme's amber.
+          variant={isDark ? 'tinted' : 'secondary'}
           size="small"
           disabled={isBuyDisabled}
           onPress={onBuyCredits}
