@@ -45,10 +45,6 @@ const CONTROL_GROUPS: Record<string, Options> = {
     Available: {isStoreAvailable: true},
     Unavailable: {isStoreAvailable: false},
   },
-  Appearance: {
-    Dark: {colorScheme: 'dark'},
-    Light: {colorScheme: 'light'},
-  },
 };
 
 export function Controls() {

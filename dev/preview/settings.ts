@@ -13,8 +13,6 @@ export type PreviewSettings = {
   locationPermission: LocationPermission;
   isOnline: boolean;
   isStoreAvailable: boolean;
-  /** Applies to the framed phone. A window-filling one follows the browser. */
-  colorScheme: 'dark' | 'light';
 };
 
 type SettingsStore = {
@@ -41,7 +39,6 @@ export const DEFAULT_SETTINGS: PreviewSettings = {
   locationPermission: 'prompt',
   isOnline: true,
   isStoreAvailable: true,
-  colorScheme: 'dark',
 };
 
 export const isInsideFrame = window.parent !== window;

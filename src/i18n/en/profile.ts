@@ -49,7 +49,7 @@ export const profile = {
     message:
       'This erases your profile, check-ins and requests, and can’t be undone. Purchase records are kept without your name.',
     creditsLost_one: 'You will lose {{count}} credit',
-    creditsLost_other: 'You will lose {{count}} credits',
+    creditsLost_other: 'You will lose {{count, number}} credits',
     creditsLostUnknown: 'You will lose any credits you have',
     confirm: 'Delete my account',
     deleting: 'Deleting…',
