@@ -19,7 +19,7 @@ DELETION_TOKEN_LIFETIME = timedelta(minutes=10)
 class InvalidDeletionTokenError(ApiError):
     status_code = 400
     code = "invalid_deletion_token"
-    message = "That confirmation was already used or has expired. Sign in to start again."
+    message = "That confirmation has expired, or the account is already deleted."
 
 
 def derive_signing_key(settings: Settings, credential: Credential) -> jwt.Key:

@@ -72,8 +72,12 @@ async def submit_new_password_form(page: HostedPageDep) -> Response:
             password=form.password,
             client_ip=page.client_ip,
         )
-    except (InvalidResetCodeError, RateLimitedError) as error:
-        return page.render_error("reset_code.html", error)
+    except InvalidResetCodeError as error:
+        # The previous step accepted this code, so it has expired or a double tap has used it.
+        message = "That code is used or expired. If you just saved a password, sign in with it."
+        return page.render_form(
+            "reset_request.html", status_code=error.status_code, error_message=message
+        )
     except ApiError as error:
         return page.render_error("reset_password.html", error)
     if page.authorization is None:

@@ -145,6 +145,14 @@ async def test_concurrent_uses_of_one_code_reset_once(password_page, browser):
     assert sorted(page.status_code for page in pages) == [200, 400, 400]
 
 
+async def test_a_double_tap_on_save_says_that_the_password_may_be_saved(password_page, browser):
+    await browser.submit_form(password_page, password=NEW_PASSWORD)
+
+    page = await browser.submit_form(password_page, password=NEW_PASSWORD)
+
+    assert "If you just saved a password, sign in with it." in page.text
+
+
 async def test_a_code_expires_after_15_minutes(code_page, browser, mailbox, clock):
     clock.shift(15 * 60 + 1)
 

@@ -68,14 +68,14 @@ async def test_an_invalid_field_is_marked_with_its_message(browser, field, value
     page = await browser.register(**{field: value})
 
     assert page.status_code == 422
-    assert [name for name, input in page.inputs.items() if "aria-invalid" in input] == [field]
+    assert page.list_inputs_with("aria-invalid") == [field]
     assert expected_message in page.text
 
 
 async def test_the_first_invalid_field_gets_the_focus(browser):
     page = await browser.register(email="", password="")
 
-    assert [name for name, input in page.inputs.items() if "autofocus" in input] == ["email"]
+    assert page.list_inputs_with("autofocus") == ["email"]
 
 
 async def test_a_refused_form_keeps_the_typed_name_and_email(browser):

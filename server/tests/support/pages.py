@@ -42,6 +42,9 @@ class Page(HTMLParser):
     def handle_data(self, data):
         self.text_parts.append(data)
 
+    def list_inputs_with(self, attribute):
+        return [name for name, attributes in self.inputs.items() if attribute in attributes]
+
     @property
     def redirect_query(self):
         assert self.status_code == 303, self.text

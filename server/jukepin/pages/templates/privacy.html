@@ -50,7 +50,7 @@
 
 <section>
   <h2>On your phone</h2>
-  <p>The app keeps your sign-in, your profile, the last venues and track it showed, and the last area you searched, so that it opens without a connection. Logging out clears them.</p>
+  <p>The app keeps your sign-in, your profile, your latest requests, the last venues and queue it showed, and the last area you searched, so that it opens without a connection. Logging out clears them.</p>
 </section>
 
 <section>
