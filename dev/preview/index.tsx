@@ -1,3 +1,5 @@
+import './styles.css';
+
 import {registerRootComponent} from 'expo';
 import {useFonts} from 'expo-font';
 import {useWindowDimensions} from 'react-native';

@@ -12,6 +12,7 @@ export type PreviewSettings = {
   accuracyM: number;
   locationPermission: LocationPermission;
   isOnline: boolean;
+  isMapAvailable: boolean;
   isStoreAvailable: boolean;
 };
 
@@ -38,6 +39,7 @@ export const DEFAULT_SETTINGS: PreviewSettings = {
   accuracyM: 15,
   locationPermission: 'prompt',
   isOnline: true,
+  isMapAvailable: true,
   isStoreAvailable: true,
 };
 
