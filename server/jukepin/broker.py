@@ -4,8 +4,6 @@ from celery import Celery
 
 from jukepin.settings import ConnectionSettings
 
-REDIS_TIMEOUT_SEC = 0.25
-
 
 def create_celery_app(settings: ConnectionSettings) -> Celery:
     celery_app = Celery("jukepin", broker=settings.redis_url, set_as_current=False)
@@ -25,7 +23,7 @@ def create_task_sender(settings: ConnectionSettings) -> Celery:
     celery_app.conf.task_publish_retry = False
     celery_app.conf.broker_transport_options |= {
         "max_retries": 0,
-        "socket_connect_timeout": REDIS_TIMEOUT_SEC,
-        "socket_timeout": REDIS_TIMEOUT_SEC,
+        "socket_connect_timeout": settings.redis_timeout_sec,
+        "socket_timeout": settings.redis_timeout_sec,
     }
     return celery_app

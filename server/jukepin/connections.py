@@ -14,7 +14,7 @@ from redis.backoff import NoBackoff
 from redis.exceptions import ConnectionError as RedisConnectionError
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
-from jukepin.broker import REDIS_TIMEOUT_SEC, create_task_sender
+from jukepin.broker import create_task_sender
 from jukepin.database import create_engine
 from jukepin.events import PendingEffects, format_channel_name, get_pending_effects
 from jukepin.settings import ConnectionSettings
@@ -28,8 +28,8 @@ class Connections:
         self.engine = create_engine(settings)
         self.redis = Redis.from_url(
             settings.redis_url,
-            socket_timeout=REDIS_TIMEOUT_SEC,
-            socket_connect_timeout=REDIS_TIMEOUT_SEC,
+            socket_timeout=settings.redis_timeout_sec,
+            socket_connect_timeout=settings.redis_timeout_sec,
             # One retry replaces a pooled connection that a Redis restart has closed.
             retry=Retry(NoBackoff(), retries=1, supported_errors=(RedisConnectionError,)),
         )

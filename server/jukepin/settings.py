@@ -29,6 +29,7 @@ class ConnectionSettings(BaseSettings):
     database_pool_size: int = Field(default=10, ge=1)
     redis_url: str = Field(pattern=r"^rediss?://", repr=False)
     redis_key_prefix: str = "jukepin:"
+    redis_timeout_sec: float = Field(default=0.25, gt=0)
 
 
 class Settings(ConnectionSettings):

@@ -39,6 +39,8 @@ def settings(database_url):
         database_url=database_url,
         redis_url=REDIS_URL,
         redis_key_prefix=f"jukepin-test-{secrets.token_hex(6)}:",
+        # A busy test machine must not look like a Redis outage.
+        redis_timeout_sec=10,
         session_secret=secrets.token_urlsafe(32),
     )
 
