@@ -105,16 +105,6 @@ async def replace_manual_entries(
         )
 
 
-async def refresh_track_counts(write: LibraryWrite) -> None:
-    entry_count = select(func.count()).where(PlaylistEntry.playlist_key == LibraryPlaylist.key)
-    await write.session.execute(
-        update(LibraryPlaylist)
-        .where(build_key_filter(LibraryPlaylist.key, write.changed_playlist_keys))
-        .values(track_count=entry_count.scalar_subquery())
-        .execution_options(synchronize_session=False)
-    )
-
-
 async def _load_positions(write: LibraryWrite, playlist_key: UUID) -> dict[UUID, int | None]:
     result = await write.session.stream(
         select(PlaylistEntry.track_key, PlaylistEntry.position)

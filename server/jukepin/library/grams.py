@@ -1,8 +1,8 @@
-"""The index terms of track search: hashes of the characters and character pairs of a text.
+"""The index terms of Browse: hashes of a track's characters, character pairs and genres.
 
 pg_trgm cannot serve queries of one or two characters, which every search starts with and which are
 whole words in Chinese and Japanese. Each venue has hashes of its own, so the cost of a search does
-not grow with other venues' libraries. The index only selects candidates; LIKE decides the match.
+not grow with other venues' libraries. The index only selects candidates for the exact filters.
 """
 
 from uuid import UUID
@@ -13,6 +13,10 @@ from jukepin.text import parse_search_terms
 
 def hash_text_grams(venue_id: UUID, search_text: str) -> list[int]:
     return _hash_grams(venue_id, set(search_text) | _split_pairs(search_text))
+
+
+def hash_genre_grams(venue_id: UUID, genre_keys: list[str]) -> list[int]:
+    return _hash_grams(venue_id, {f"genre:{key}" for key in genre_keys})
 
 
 def hash_query_grams(venue_id: UUID, query: str) -> list[int]:

@@ -2,10 +2,12 @@
 
 import math
 import re
+from functools import lru_cache
 
 from jukepin.text import normalize_name
 
 MAX_TEXT_LENGTH = 500
+MAX_LIST_VALUE_COUNT = 50
 MAX_DURATION_SEC = 24 * 60 * 60
 UNKNOWN_DURATION_SEC = 0
 VALUE_SEPARATOR = "; "
@@ -24,9 +26,10 @@ def clean_text(value: object) -> str:
 
 def clean_multi_value_text(value: object) -> str:
     """Like `clean_text`, for tags that can hold several values: a list, or ID3's NUL separator."""
-    values = value[:MAX_TEXT_LENGTH] if isinstance(value, list) else [value]
-    parts = [clean_text(part) for item in values for part in _truncate_text(item).split("\x00")]
-    return VALUE_SEPARATOR.join(filter(None, parts))[:MAX_TEXT_LENGTH].rstrip()
+    if isinstance(value, list):
+        value = "\x00".join(map(_truncate_text, value[:MAX_LIST_VALUE_COUNT]))
+    parts = map(str.strip, _truncate_text(value).split("\x00"))
+    return clean_text(VALUE_SEPARATOR.join(filter(None, parts)))
 
 
 def clean_duration(value: object) -> int:
@@ -40,6 +43,8 @@ def clean_duration(value: object) -> int:
     return math.floor(duration_sec + 0.5)
 
 
+# A library repeats its artists and genres many times.
+@lru_cache(maxsize=8_192)
 def build_match_key(name: str) -> str:
     """Return the form in which rules and filters compare names: `Hip-Hop` equals `hip hop`."""
     return normalize_name(name).replace(" ", "")

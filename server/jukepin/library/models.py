@@ -1,4 +1,5 @@
 from enum import StrEnum
+from typing import TypedDict
 from uuid import UUID, uuid5
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, Text, UniqueConstraint
@@ -20,6 +21,12 @@ def derive_key(venue_id: UUID, external_id: str) -> UUID:
 class PlaylistKind(StrEnum):
     MANUAL = "manual"
     SMART = "smart"
+
+
+class GenreCount(TypedDict):
+    key: str
+    name: str
+    track_count: int
 
 
 class LibraryTrack(Base):
@@ -58,6 +65,7 @@ class LibraryPlaylist(Base):
     name: Mapped[str]
     kind: Mapped[PlaylistKind]
     track_count: Mapped[int] = mapped_column(default=0)
+    genres: Mapped[list[GenreCount]] = mapped_column(JSONB, default=list)
     rule: Mapped[dict[str, list[str]] | None] = mapped_column(JSONB(none_as_null=True))
     artist_keys: Mapped[list[str]] = mapped_column(ARRAY(Text))
     genre_keys: Mapped[list[str]] = mapped_column(ARRAY(Text))

@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from jukepin.library.entries import (
     delete_playlist_entries,
-    refresh_track_counts,
     replace_manual_entries,
     replace_smart_entries,
 )
@@ -24,6 +23,7 @@ from jukepin.library.schemas import (
     PlaylistRule,
     SavedPlaylist,
 )
+from jukepin.library.summaries import refresh_playlist_summaries
 from jukepin.library.writes import LibraryWrite, build_key_filter
 from jukepin.pagination import decode_cursor, split_page
 from jukepin.schemas import Page
@@ -56,7 +56,7 @@ async def save_playlist(
         await replace_smart_entries(write, key)
     else:
         await replace_manual_entries(write, key, requested_ids)
-    await refresh_track_counts(write)
+    await refresh_playlist_summaries(write)
 
     [saved] = await _build_playlists(write.session, [playlist])
     known_ids = set(saved.track_ids)

@@ -6,19 +6,22 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import load_only
 
 from jukepin.auth.dependencies import PatronDep
 from jukepin.checkins.errors import NotCheckedInError
 from jukepin.checkins.service import build_check_in_exists
 from jukepin.errors import UnauthorizedError, describe_errors
-from jukepin.library.browse import BrowsedPlaylist, list_playlist_genres, search_playlist_tracks
+from jukepin.library.browse import search_playlist_tracks
 from jukepin.library.metadata import MAX_TEXT_LENGTH
-from jukepin.library.models import derive_key
+from jukepin.library.models import LibraryPlaylist
 from jukepin.library.schemas import Genre, TrackPage
 from jukepin.pagination import DEFAULT_PAGE_LIMIT, CursorQuery, LimitQuery
 from jukepin.resources import ResourcesDep
 from jukepin.schemas import ItemList, SearchQuery
 from jukepin.venues.models import Venue
+
+BROWSED_COLUMNS = (LibraryPlaylist.venue_id, LibraryPlaylist.track_count, LibraryPlaylist.genres)
 
 router = APIRouter(
     prefix="/venues/{venue_id}",
@@ -50,18 +53,23 @@ async def browse_genres(
 ) -> ItemList[Genre]:
     async with resources.read() as session:
         playlist = await get_browsed_playlist(session, patron.patron_id, venue_id)
-        return ItemList(items=await list_playlist_genres(session, playlist.key))
+    return ItemList(items=[Genre.model_validate(genre) for genre in playlist.genres])
 
 
 async def get_browsed_playlist(
     session: AsyncSession, patron_id: UUID, venue_id: UUID
-) -> BrowsedPlaylist:
-    playlist_id = await session.scalar(
-        select(Venue.active_playlist_id).where(
-            Venue.id == venue_id, build_check_in_exists(patron_id, venue_id)
+) -> LibraryPlaylist:
+    playlist = await session.scalar(
+        select(LibraryPlaylist)
+        .options(load_only(*BROWSED_COLUMNS, raiseload=True))
+        .join(Venue)
+        .where(
+            Venue.id == venue_id,
+            Venue.active_playlist_id == LibraryPlaylist.id,
+            build_check_in_exists(patron_id, venue_id),
         )
     )
     # A venue with a check-in is online, so it has an active playlist.
-    if playlist_id is None:
+    if playlist is None:
         raise NotCheckedInError
-    return BrowsedPlaylist(venue_id, derive_key(venue_id, playlist_id))
+    return playlist

@@ -33,6 +33,9 @@ MultiValueText = Annotated[
     str, BeforeValidator(clean_multi_value_text, json_schema_input_type=str | list[str] | None)
 ]
 DurationSec = Annotated[int, BeforeValidator(clean_duration, json_schema_input_type=float | None)]
+PlaylistTrackIds = Annotated[
+    list[ExternalId], Field(max_length=MAX_PLAYLIST_TRACK_COUNT, fail_fast=True)
+]
 RuleValues = Annotated[list[MultiValueText], Field(max_length=MAX_RULE_VALUE_COUNT)]
 
 
@@ -99,10 +102,8 @@ class PlaylistInput(ApiModel):
     name: RequiredText
     kind: PlaylistKind
     rule: PlaylistRule | None = Field(default=None, description="Read when `kind` is `smart`")
-    track_ids: list[ExternalId] | None = Field(
-        default=None,
-        max_length=MAX_PLAYLIST_TRACK_COUNT,
-        description="Read when `kind` is `manual`",
+    track_ids: PlaylistTrackIds | None = Field(
+        default=None, description="Read when `kind` is `manual`"
     )
 
     @model_validator(mode="after")

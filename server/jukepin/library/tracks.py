@@ -12,15 +12,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from jukepin.library.entries import (
     add_track_entries,
     delete_track_entries,
-    refresh_track_counts,
     refresh_track_entries,
 )
 from jukepin.library.errors import LibraryLimitExceededError
-from jukepin.library.grams import hash_text_grams
+from jukepin.library.grams import hash_genre_grams, hash_text_grams
 from jukepin.library.metadata import build_artist_keys, build_genre_keys
 from jukepin.library.models import LibraryTrack, derive_key
 from jukepin.library.schemas import EXTERNAL_ID_KEY, Track, TrackInput, TrackUpsertResult
 from jukepin.library.service import TRACK_COLUMNS, build_track
+from jukepin.library.summaries import refresh_playlist_summaries
 from jukepin.library.writes import LibraryWrite, build_key_filter, split_chunks
 from jukepin.pagination import decode_cursor, split_page
 from jukepin.schemas import Page
@@ -47,7 +47,7 @@ async def upsert_tracks(write: LibraryWrite, tracks: list[TrackInput]) -> TrackU
     if created_count:
         await _check_track_limit(write)
     write.changed_row_count += created_count
-    await refresh_track_counts(write)
+    await refresh_playlist_summaries(write)
     return TrackUpsertResult(
         created_count=created_count,
         updated_count=updated_count,
@@ -67,7 +67,7 @@ async def delete_tracks(write: LibraryWrite, track_ids: list[str]) -> list[str]:
             .returning(LibraryTrack.id)
             .execution_options(synchronize_session=False)
         )
-    await refresh_track_counts(write)
+    await refresh_playlist_summaries(write)
     return deleted_ids
 
 
@@ -112,13 +112,15 @@ async def _write_changed_tracks(
 
 def _derive_columns(venue_id: UUID, track: TrackInput) -> dict[str, Any]:
     search_text = normalize_search_text(f"{track.title} {track.artist}")
+    genre_keys = build_genre_keys(track.genre)
+    grams = hash_text_grams(venue_id, search_text) + hash_genre_grams(venue_id, genre_keys)
     return {
         "venue_id": venue_id,
         "sort_title": (normalize_name(track.title) or track.title)[:MAX_SORT_TITLE_LENGTH],
         "search_text": search_text,
-        "search_grams": hash_text_grams(venue_id, search_text),
+        "search_grams": grams,
         "artist_keys": build_artist_keys(track.artist),
-        "genre_keys": build_genre_keys(track.genre),
+        "genre_keys": genre_keys,
     }
 
 

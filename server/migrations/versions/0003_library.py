@@ -39,6 +39,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("kind", sa.String(32), nullable=False),
         sa.Column("track_count", sa.Integer(), nullable=False),
+        sa.Column("genres", postgresql.JSONB(), nullable=False),
         sa.Column("rule", postgresql.JSONB(), nullable=True),
         sa.Column("artist_keys", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("genre_keys", postgresql.ARRAY(sa.Text()), nullable=False),

@@ -36,7 +36,7 @@ def test_repairs_a_title(title, expected):
         ({"name": "Ska"}, ""),
         ("Ska\x00Dub\x00", "Ska; Dub"),
         (["Ska", None, " Dub "], "Ska; Dub"),
-        pytest.param(["a" * 499, "b"], "a" * 499 + ";", id="too long"),
+        pytest.param(["a" * 400, "b" * 400], "a" * 400 + "; " + "b" * 98, id="too long"),
     ],
 )
 def test_repairs_an_artist_or_a_genre(field, value, expected):
