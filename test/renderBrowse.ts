@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import type {LiveSnapshot, Me, Track} from '../src/api/types';
+import type {LiveSnapshot, Me, Track, TrackPage} from '../src/api/types';
 import {
   buildCheckIn,
   buildLiveSnapshot,
@@ -27,6 +27,19 @@ export const OWN_REQUEST_PENDING: Partial<LiveSnapshot> = {
   ownRequestIds: ['request-9'],
 };
 
+export function buildTrackPage(
+  items: Track[],
+  overrides: Partial<TrackPage> = {},
+): TrackPage {
+  return {
+    items,
+    nextCursor: null,
+    totalCount: items.length,
+    isTotalCountCapped: false,
+    ...overrides,
+  };
+}
+
 type Options = {
   live?: Partial<LiveSnapshot>;
   creditBalance?: number;
@@ -34,7 +47,10 @@ type Options = {
   routes?: Routes;
 };
 
-/** Opens Browse while checked in. Assign to `server` to change what the API answers. */
+/**
+ * Opens Browse while checked in. Needs Jest's fake timers.
+ * Assign to the fields of `server` to change what the API answers next.
+ */
 export async function renderBrowse({
   live,
   creditBalance = 0,
@@ -53,7 +69,7 @@ export async function renderBrowse({
         track.title.toLowerCase().includes(String(q).toLowerCase()) &&
         (!genre || track.genre === genre),
     );
-    return {items, nextCursor: null, totalCount: items.length};
+    return buildTrackPage(items);
   }
 
   function listGenres() {

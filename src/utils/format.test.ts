@@ -79,6 +79,7 @@ test.each([
   ['en-GB', 'h12', '00:30', '12:30 am'],
   ['en-US', undefined, '21:39', '9:39 pm'],
   ['en-US', 'h23', '22:00', '22:00'],
+  ['en-GB', 'h23', '04:00', '04:00'],
   ['de-DE', undefined, '22:00', '22:00'],
 ] as const)(
   'formatClockTime in %s with cycle %s shows %s as %s',

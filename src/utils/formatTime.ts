@@ -19,7 +19,7 @@ function formatDate(
   );
 }
 
-/** `10 pm` or `9:39 pm` on a 12-hour clock, and `22:00` on a 24-hour clock. */
+/** `10 pm` or `9:39 pm` on a 12-hour clock, and `04:00` on a 24-hour clock. */
 export function formatClockTime(time: Instant, timeZone?: string): string {
   return formatDate(time, {
     hour: 'numeric',
@@ -28,6 +28,7 @@ export function formatClockTime(time: Instant, timeZone?: string): string {
     timeZone,
   })
     .replace(/\s/g, ' ')
+    .replace(/^\d:\d\d$/, unpaddedTime => `0${unpaddedTime}`)
     .replace(/:00(?= [ap]\.?m)/i, '')
     .replace(/\b[AP]M\b/, dayPeriod => dayPeriod.toLowerCase());
 }

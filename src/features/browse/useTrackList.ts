@@ -34,6 +34,8 @@ export function useTrackList(venueId: string) {
   )?.pages;
   const tracks = useMemo(() => pages?.flatMap(page => page.items), [pages]);
 
+  const firstPage = tracksQuery.currentData?.pages[0];
+
   function loadNextPage(): void {
     if (tracksQuery.hasNextPage && !isFetching) {
       tracksQuery.fetchNextPage();
@@ -56,7 +58,9 @@ export function useTrackList(venueId: string) {
     areGenresLoading: genresQuery.isLoading,
     /** Undefined until the first page has loaded. */
     tracks,
-    totalCount: tracksQuery.currentData?.pages[0]?.totalCount,
+    totalCount: firstPage?.totalCount,
+    /** True when the server stopped counting matches at `totalCount`. */
+    isTotalCountCapped: firstPage?.isTotalCountCapped ?? false,
     error: tracksQuery.error,
     hasLoadFailed: isError && !isFetching && !isFetchNextPageError,
     hasNextPageFailed: isFetchNextPageError,

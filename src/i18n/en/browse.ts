@@ -4,6 +4,7 @@ export const browse = {
   trackCount_other: '{{formattedCount}} tracks',
   matchCount_one: '{{formattedCount}} match',
   matchCount_other: '{{formattedCount}} matches',
+  cappedCount: '{{formattedCount}}+',
   until: 'until {{time}}',
   searchPlaceholder: 'Search title or artist',
   genres: 'Genres',

@@ -19,10 +19,13 @@ export function BrowseHeader({
 
   const details: string[] = [];
   if (playlist && list.totalCount !== undefined) {
+    const count = formatCount(list.totalCount);
     details.push(
       t(list.isFiltered ? 'browse.matchCount' : 'browse.trackCount', {
         count: list.totalCount,
-        formattedCount: formatCount(list.totalCount),
+        formattedCount: list.isTotalCountCapped
+          ? t('browse.cappedCount', {formattedCount: count})
+          : count,
       }),
     );
   }

@@ -1,7 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {buildMe} from '../../../test/builders';
-import {SERVER_TIME} from '../../../test/live';
+import {advanceTime, SERVER_TIME} from '../../../test/live';
 import {getCurrentRoute} from '../../../test/renderApp';
 import {
   findQueueButton,
@@ -11,6 +11,8 @@ import {
   renderBrowse,
   saltwater,
 } from '../../../test/renderBrowse';
+
+jest.useFakeTimers();
 
 describe('at a free venue', () => {
   test('disables Queue while an own request is pending', async () => {
@@ -79,6 +81,7 @@ describe('at a paid venue', () => {
     await renderBrowse({live: {mode: 'paid'}});
 
     await pressButton('Queue Saltwater for 1 credit');
+    await advanceTime();
 
     expect(getCurrentRoute()).toMatchObject({
       name: 'BuyCredits',

@@ -5,6 +5,7 @@ import {buildTrack} from '../../../test/builders';
 import {errorResponse, pendingResponse} from '../../../test/fakes/FakeApi';
 import {buildUpNextItem} from '../../../test/live';
 import {
+  buildTrackPage,
   findQueueButton,
   neonOrchard,
   OWN_REQUEST_PENDING,
@@ -12,6 +13,8 @@ import {
   renderBrowse,
   saltwater,
 } from '../../../test/renderBrowse';
+
+jest.useFakeTimers();
 
 const TRACKS_ROUTE = 'GET /venues/:id/tracks';
 const LATE_DISCO = {id: 'playlist-2', name: 'Late Disco', endsAt: null};
@@ -61,7 +64,7 @@ describe('the list', () => {
       routes: {[TRACKS_ROUTE]: () => errorResponse(503, 'unavailable')},
     });
     await screen.findByText('The music didn’t load');
-    api.on(TRACKS_ROUTE, {items: [saltwater], nextCursor: null, totalCount: 1});
+    api.on(TRACKS_ROUTE, buildTrackPage([saltwater]));
 
     await pressButton('Try again');
 
@@ -90,8 +93,8 @@ describe('the list', () => {
 });
 
 describe('paging', () => {
-  const firstPage = {items: [neonOrchard], nextCursor: 'page-2', totalCount: 2};
-  const secondPage = {items: [saltwater], nextCursor: null, totalCount: 2};
+  const firstPage = buildTrackPage([neonOrchard], {nextCursor: 'page-2'});
+  const secondPage = buildTrackPage([saltwater]);
 
   test('appends the next page when the end of the list is near', async () => {
     await renderBrowse({
@@ -147,6 +150,18 @@ describe('filters', () => {
       .getRequests(TRACKS_ROUTE)
       .flatMap(({query}) => query.q ?? []);
     expect(queries).toEqual(['salt']);
+  });
+
+  test('marks a count that the server capped', async () => {
+    const page = buildTrackPage([saltwater], {
+      totalCount: 1000,
+      isTotalCountCapped: true,
+    });
+    await renderBrowse({routes: {[TRACKS_ROUTE]: page}});
+
+    await search('s');
+
+    expect(await screen.findByText('1,000+ matches')).toBeOnTheScreen();
   });
 
   test('lists only the selected genre', async () => {

@@ -13,6 +13,8 @@ import {
   saltwater,
 } from '../../../test/renderBrowse';
 
+jest.useFakeTimers();
+
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(),
