@@ -9,7 +9,7 @@ type QueueEvent = Extract<VenueEvent, {type: 'queue'}>;
 function applyQueueEvent(queue: UpNextItem[], event: QueueEvent): UpNextItem[] {
   const removedIds = new Set(event.removedItemIds);
   const items = queue.filter(item => !removedIds.has(item.id));
-  for (const {item, beforeQueueItemId} of event.addedItems) {
+  for (const {item, beforeQueueItemId} of event.addedItems ?? []) {
     const index = items.findIndex(({id}) => id === beforeQueueItemId);
     items.splice(index === -1 ? items.length : index, 0, item);
   }

@@ -11,7 +11,7 @@ export const live = {
   nowPlaying: {
     status: {
       playing: 'Now playing',
-      idle: 'On air',
+      idle: 'Standing by',
       updating: 'Updating',
       stale: 'Last heard',
     },
@@ -31,11 +31,11 @@ export const live = {
     wait: 'Plays in {{wait}}',
     emptyTitle: 'Nothing queued yet',
     emptyMessage: 'Pick a track and it plays next.',
-    ownPosition: 'Your track is no. {{position}} and plays in {{wait}}',
+    ownPosition: 'Yours is {{position}} · {{wait}}',
   },
   stale: {
     reconnectingTitle: 'Reconnecting…',
-    message: 'Last updated {{time}}. This may be out of date.',
+    message: 'Last updated at {{time}}.',
     noSnapshotMessage: 'The queue loads as soon as you’re back online.',
   },
   checkOut: {

@@ -91,7 +91,7 @@ export function AnnouncementBanner({announcement, onDismiss}: Props) {
               <Text
                 variant="item"
                 color={TITLE_COLORS[kind]}
-                numberOfLines={2}
+                numberOfLines={3}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {title}
               </Text>

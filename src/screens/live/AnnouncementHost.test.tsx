@@ -142,6 +142,15 @@ test('announces a skip of the playing request', async () => {
   );
 });
 
+test('shortens a long title so that the outcome stays visible', async () => {
+  const request = {...first, track: {...first.track, title: '🎷'.repeat(140)}};
+  const {updateRequest} = await renderProfile([request]);
+
+  await updateRequest(rejectRequest(request, 'Too long'));
+
+  expect(screen.getByText(`${'🎷'.repeat(27)}… won’t play`)).toBeOnTheScreen();
+});
+
 test('is dismissed by its button', async () => {
   const {updateRequest} = await renderProfile([first]);
   await updateRequest({...first, status: 'playing'});

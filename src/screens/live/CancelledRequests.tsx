@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   card: {
     alignSelf: 'stretch',
     marginTop: spacing.lg,
+    marginHorizontal: -spacing.xs,
     paddingBottom: spacing.sm,
   },
   summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},

@@ -12,12 +12,14 @@ import type {VenueAnnouncement} from '../../features/live/announcements';
 import {useOfflineRejections} from '../../features/live/useOfflineRejections';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {CancelledRequests} from './CancelledRequests';
+import {truncateName} from './truncateName';
 
 export function CheckInEndedView({end}: {end: VenueAnnouncement}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const {id, kind, venueId, venueName} = end;
+  const {id, kind, venueId} = end;
+  const venueName = truncateName(end.venueName);
   const rejections = useOfflineRejections(venueId);
   const isExpired = kind === 'checkInExpired';
   const isFocused = useIsFocused();

@@ -5,6 +5,7 @@ import {ConfirmSheet} from '../../components';
 import {listOwnRequests} from '../../features/live/snapshotQueries';
 import type {CheckOut} from '../../features/live/useCheckOut';
 import {getErrorMessage} from '../../i18n';
+import {truncateName} from './truncateName';
 
 type Props = {
   checkOut: CheckOut;
@@ -23,7 +24,7 @@ export function CheckOutSheet({checkOut, venueName, snapshot}: Props) {
     <ConfirmSheet
       visible={checkOut.isConfirming}
       icon="logout"
-      title={t('live.checkOut.title', {venueName})}
+      title={t('live.checkOut.title', {venueName: truncateName(venueName)})}
       message={
         pendingCount > 0
           ? t('live.checkOut.pendingMessage', {count: pendingCount})

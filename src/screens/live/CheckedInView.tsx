@@ -14,6 +14,7 @@ import {useCheckOut} from '../../features/live/useCheckOut';
 import {useLive} from '../../features/live/useLive';
 import {selectIsOffline} from '../../store/deviceSlice';
 import {useAppSelector} from '../../store/hooks';
+import {brightenColor} from './brightenColor';
 import {CheckOutSheet} from './CheckOutSheet';
 import {LiveHeader} from './LiveHeader';
 import {LiveSkeleton} from './LiveSkeleton';
@@ -31,7 +32,9 @@ export function CheckedInView({checkIn}: {checkIn: MeCheckIn}) {
 
   return (
     <Screen
-      tint={track ? getTrackColor(track) : getCoverColor(venueId)}
+      tint={brightenColor(
+        track ? getTrackColor(track) : getCoverColor(venueId),
+      )}
       footer={
         snapshot && (
           <>

@@ -26,11 +26,7 @@ export function LiveHeader({checkIn, mode, onCheckOut}: Props) {
   return (
     <View style={styles.header}>
       <View style={styles.venue}>
-        <Text
-          variant="overline"
-          color="textSecondary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}>
+        <Text variant="overline" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {t('live.checkedIn')}
         </Text>
         <Text role="heading" variant="heading" numberOfLines={1}>

@@ -53,6 +53,9 @@ export const NowPlayingCard = memo(function NowPlayingCard({
             ) : (
               <Cover id={venueId} size={size} radius={radii.card} />
             )}
+            {isOwn && (
+              <Tag solid label={t('live.upNext.own')} style={styles.ownTag} />
+            )}
           </View>
         )}
         progress={
@@ -62,10 +65,7 @@ export const NowPlayingCard = memo(function NowPlayingCard({
             <IdleProgress />
           )
         }>
-        <View style={styles.status}>
-          <StatusLabel isPlaying={nowPlaying !== null} isStale={isStale} />
-          {isOwn && <Tag solid label={t('live.upNext.own')} />}
-        </View>
+        <StatusLabel isPlaying={nowPlaying !== null} isStale={isStale} />
         <Text variant="title" numberOfLines={2}>
           {nowPlaying ? nowPlaying.track.title : t('live.betweenTracks.title')}
         </Text>
@@ -112,12 +112,12 @@ const useStyles = createThemedStyles(({colors}) => ({
     boxShadow: `0 16px 32px -10px ${colors.scrim}`,
   },
   stale: {opacity: 0.55},
-  status: {
-    minHeight: 21,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
+  ownTag: {
+    position: 'absolute',
+    top: spacing.sm,
+    start: spacing.sm,
+    borderWidth: 1.5,
+    borderColor: colors.onAccent,
   },
   statusLabel: {flexDirection: 'row', alignItems: 'center', gap: 7},
 }));

@@ -8,7 +8,7 @@ const MIN_STACKED_HEIGHT = 720;
 const COMPACT_ARTWORK_SIZE = 100;
 const MAX_ARTWORK_SIZE = 300;
 /** The height of everything but the artwork, with three rows of Up Next. */
-const RESERVED_HEIGHT = 624;
+const RESERVED_HEIGHT = 634;
 const MIN_STACKED_ARTWORK_SIZE = 168;
 
 function calculateLayout(height: number): {

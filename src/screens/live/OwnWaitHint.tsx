@@ -23,7 +23,10 @@ export function OwnWaitHint({snapshot}: {snapshot: LiveSnapshot}) {
       align="center"
       maxFontSizeMultiplier={1.4}>
       {t('live.upNext.ownPosition', {
-        position: estimate.position,
+        position: t('browse.sheet.position', {
+          count: estimate.position,
+          ordinal: true,
+        }),
         wait: formatApproximateWait(estimate.waitSec),
       })}
     </Text>

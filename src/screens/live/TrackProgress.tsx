@@ -9,7 +9,7 @@ import {createThemedStyles, radii} from '../../theme';
 import {formatDuration} from '../../utils/format';
 import {ProgressBar} from './ProgressBar';
 
-const UNKNOWN_TIME = '–:––';
+const UNKNOWN_TIME = '-:--';
 
 type Props = {nowPlaying: NowPlaying; isStale: boolean};
 

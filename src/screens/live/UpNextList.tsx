@@ -1,4 +1,5 @@
 import {useScrollToTop} from '@react-navigation/native';
+import {LinearGradient} from 'expo-linear-gradient';
 import {useCallback, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -17,7 +18,7 @@ import {
   listUpNextEntries,
   type UpNextEntry,
 } from '../../features/live/snapshotQueries';
-import {spacing} from '../../theme';
+import {spacing, useTheme, withAlpha} from '../../theme';
 import {formatCount} from '../../utils/format';
 import {NowPlayingCard} from './NowPlayingCard';
 import {UpNextRow} from './UpNextRow';
@@ -27,6 +28,7 @@ type Props = {venueId: string; snapshot: LiveSnapshot; isStale: boolean};
 
 export function UpNextList({venueId, snapshot, isStale}: Props) {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const {activePlaylist, nowPlaying, queue} = snapshot;
   const entries = useMemo(() => listUpNextEntries(snapshot), [snapshot]);
   const [shownIds] = useState(() => new Set(queue.map(item => item.id)));
@@ -58,7 +60,7 @@ export function UpNextList({venueId, snapshot, isStale}: Props) {
             : t('live.upNext.title')
         }
         detail={activePlaylist?.name}
-        style={styles.inset}
+        style={[styles.inset, styles.sectionHeader]}
       />
     </>
   );
@@ -73,6 +75,10 @@ export function UpNextList({venueId, snapshot, isStale}: Props) {
         ListHeaderComponent={header}
         ListEmptyComponent={EmptyUpNext}
         contentContainerStyle={styles.content}
+      />
+      <LinearGradient
+        colors={[withAlpha(colors.background, 0), colors.background]}
+        style={styles.bottomFade}
       />
     </WaitProvider>
   );
@@ -100,7 +106,16 @@ function EmptyUpNext() {
 
 const styles = StyleSheet.create({
   // With the rows' own padding this makes the screen padding; a highlight extends into it.
-  content: {paddingHorizontal: spacing.sm, paddingBottom: spacing.sm},
+  content: {paddingHorizontal: spacing.sm, paddingBottom: spacing.md},
+  bottomFade: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    height: spacing.md,
+    pointerEvents: 'none',
+  },
+  sectionHeader: {marginTop: 6},
   inset: {marginHorizontal: spacing.md},
   emptyCard: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   emptyText: {flex: 1},

@@ -6,6 +6,7 @@ import {
   type RequestAnnouncement,
   sumRefundedCredits,
 } from '../../features/live/announcements';
+import {truncateName} from './truncateName';
 
 export type AnnouncementText = {
   title: string;
@@ -31,7 +32,7 @@ function describeRejection(
   return {
     title: t('live.announcements.rejectedTitle', {
       count: requests.length,
-      title: requests[0].track.title,
+      title: truncateName(requests[0].track.title),
     }),
     message:
       reasons.size > 0
@@ -51,7 +52,7 @@ function describePlayback(
         ? t('live.announcements.playingTitle')
         : t('live.announcements.playedTitle', {count: requests.length}),
     message: t('live.announcements.trackAtVenue', {
-      title: requests.map(({track}) => track.title).join(', '),
+      title: requests.map(({track}) => truncateName(track.title)).join(', '),
       venueName: requests[0].venueName,
     }),
   };
@@ -72,7 +73,7 @@ export function describeAnnouncement(
     case 'venueOffline':
       return {
         title: t('live.venueOffline.title', {
-          venueName: announcement.venueName,
+          venueName: truncateName(announcement.venueName),
         }),
         message:
           offlineRejections.length > 0
@@ -86,7 +87,7 @@ export function describeAnnouncement(
       return {
         title: t('live.checkInExpired.title'),
         message: t('live.checkInExpired.message', {
-          venueName: announcement.venueName,
+          venueName: truncateName(announcement.venueName),
         }),
       };
   }
