@@ -66,10 +66,11 @@ export function useCheckout(): CheckoutControls {
 
   async function restorePurchases(): Promise<void> {
     setLastAction({status: 'restoring'});
-    const {deliveries, isStoreAvailable} = await dispatch(
+    const {deliveries, isStoreAvailable, undeliveredCount} = await dispatch(
       deliverUnfinishedPurchases({includeRefused: true}),
     );
-    const status = isStoreAvailable ? 'nothingToRestore' : 'restoreFailed';
+    const isComplete = isStoreAvailable && undeliveredCount === 0;
+    const status = isComplete ? 'nothingToRestore' : 'restoreFailed';
     setLastAction(findRefusal(deliveries) ?? {status});
   }
 

@@ -60,7 +60,7 @@ export const credits = {
     },
     restoreFailed: {
       title: 'Couldn’t check your purchases',
-      message: 'The store didn’t answer. Try again in a moment.',
+      message: 'We got no answer. Try again in a moment.',
     },
   },
   refusals: {

@@ -274,6 +274,19 @@ describe('Restore purchases', () => {
     expect(await screen.findByText('Nothing to restore')).toBeVisible();
   });
 
+  test('says when the server does not answer for a refused receipt', async () => {
+    server.failure = () => errorResponse(422, 'receipt_invalid');
+    billing.addTransaction('credits_5');
+    await renderBuyCredits();
+    server.failure = timeoutFailure;
+
+    await pressButton('Restore purchases');
+
+    expect(
+      await screen.findByText('Couldn’t check your purchases'),
+    ).toBeVisible();
+  });
+
   test('says when the store does not answer', async () => {
     await renderBuyCredits();
     billing.isAvailable = false;
