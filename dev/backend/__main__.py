@@ -10,7 +10,9 @@ from dev.backend.environment import load_environment
 from dev.backend.mail_sink import run_mail_sink
 from dev.backend.main import create_dev_worker
 from dev.backend.seed.loader import TEST_EMAIL, TEST_PASSWORD, load_seed, write_players_file
+from dev.ports import exit_if_port_in_use
 from dev.settings import LOOPBACK_HOST, REPOSITORY_ROOT, DevSettings
+from jukepin.serve import UVICORN_OPTIONS
 from jukepin.settings import Settings
 
 cli = typer.Typer(
@@ -59,8 +61,7 @@ def run_api(
         port=dev_settings.api_port,
         reload=reload,
         reload_dirs=[str(REPOSITORY_ROOT / "server" / "jukepin")] if reload else None,
-        log_level="warning",
-        ws_per_message_deflate=False,
+        **UVICORN_OPTIONS,
     )
 
 
@@ -81,7 +82,8 @@ def run_beat() -> None:
 @cli.command("mail")
 def run_mail() -> None:
     """Run the SMTP sink on SMTP_PORT and its inbox on INBOX_PORT."""
-    asyncio.run(run_mail_sink(DevSettings()))
+    with exit_if_port_in_use("SMTP_PORT"):
+        asyncio.run(run_mail_sink(DevSettings()))
 
 
 def main() -> None:

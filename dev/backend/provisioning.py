@@ -2,13 +2,13 @@
 
 import re
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 
 import psycopg
 import redis
 import sqlalchemy.exc
 from psycopg import sql
-from sqlalchemy import make_url
+from psycopg.conninfo import conninfo_to_dict
 
 from jukepin.migration import upgrade_database
 from jukepin.settings import ConnectionSettings
@@ -33,7 +33,11 @@ def check_redis(redis_url: str) -> None:
         raise ProvisioningError("Redis refused the login in REDIS_URL.") from error
     except redis.ResponseError as error:
         raise ProvisioningError(f"Redis refused a command; check REDIS_URL. {error}") from error
-    except (redis.RedisError, ValueError) as error:
+    except ValueError:
+        raise ProvisioningError(
+            "REDIS_URL must be redis://USER:PASSWORD@HOST:PORT, with PASSWORD percent-encoded."
+        ) from None
+    except redis.RedisError as error:
         raise ProvisioningError(
             f"Redis is unreachable; start it or set REDIS_URL. {error}"
         ) from error
@@ -68,13 +72,17 @@ def drop_stored_data(settings: ConnectionSettings) -> None:
 
 
 def get_database_name(database_url: str) -> str:
-    try:
-        name = make_url(database_url).database
-    except ValueError:
-        name = None
-    if not name:
-        raise ProvisioningError("DATABASE_URL must be postgresql://USER:PASSWORD@HOST:PORT/NAME.")
-    return name
+    """Also refuses a malformed URL, since libpq's own errors would quote parts of the password."""
+    with suppress(psycopg.ProgrammingError):
+        parameters = conninfo_to_dict(database_url)
+        has_valid_host = "@" not in str(parameters.get("host", ""))
+        has_valid_port = str(parameters.get("port", 5432)).isdigit()
+        if has_valid_host and has_valid_port and "dbname" in parameters:
+            return str(parameters["dbname"])
+    raise ProvisioningError(
+        "DATABASE_URL must be postgresql://USER:PASSWORD@HOST:PORT/NAME, with PASSWORD "
+        "percent-encoded."
+    )
 
 
 @contextmanager

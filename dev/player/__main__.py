@@ -9,6 +9,7 @@ from dev.player.commands import Command, CommandReply
 from dev.player.config import VenueMode
 from dev.player.replay import ReplayServer
 from dev.player.runner import run_players
+from dev.ports import exit_if_port_in_use
 from dev.settings import LOOPBACK_HOST, DevSettings
 
 cli = typer.Typer(
@@ -102,7 +103,8 @@ def run_simulator() -> None:
     """Run the players in DEV_DATA_DIRECTORY/players.json. `npm run dev` does this."""
     logging.basicConfig(format="%(message)s")
     logging.getLogger("dev").setLevel(logging.INFO)
-    asyncio.run(run_players(DevSettings()))
+    with exit_if_port_in_use("PLAYER_PORT"):
+        asyncio.run(run_players(DevSettings()))
 
 
 @cli.command("replay")

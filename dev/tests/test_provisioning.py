@@ -50,6 +50,15 @@ def test_missing_privilege_names_createdb():
         raise psycopg.errors.InsufficientPrivilege
 
 
-def test_url_without_a_database_name_is_refused():
+@pytest.mark.parametrize(
+    "database_url",
+    [
+        "postgresql://127.0.0.1",
+        "postgresql://dj:50%off@127.0.0.1/x",
+        "postgresql://dj:p@ss@127.0.0.1/x",
+        "postgresql://dj:ac/dc@127.0.0.1/x",
+    ],
+)
+def test_malformed_database_url_is_refused(database_url):
     with pytest.raises(ProvisioningError, match="DATABASE_URL must be"):
-        provisioning.create_missing_database("postgresql://127.0.0.1")
+        provisioning.get_database_name(database_url)

@@ -4,7 +4,14 @@ import path from 'node:path';
 
 import {defineConfig} from '@playwright/test';
 
+import {REPOSITORY_ROOT} from './support/processes';
+
+const ENV_FILE = path.join(REPOSITORY_ROOT, '.env');
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+if (existsSync(ENV_FILE)) {
+  process.loadEnvFile(ENV_FILE);
+}
 
 // Workers load this file again and inherit the id, which lets several runs coexist.
 process.env.E2E_RUN_ID ??= randomBytes(4).toString('hex');

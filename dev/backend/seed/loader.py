@@ -1,6 +1,5 @@
 """Creates whichever seed records are missing. The simulator uploads the libraries."""
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.backend.seed.venues import VENUES, SeedVenue
@@ -42,8 +41,7 @@ async def upsert_venue(
     lat, lng = seed_venue.calculate_position(
         dev_settings.seed_latitude, dev_settings.seed_longitude
     )
-    key_hash = hash_player_key(seed_venue.player_key)
-    if venue := await session.scalar(select(Venue).where(Venue.player_key_hash == key_hash)):
+    if venue := await session.get(Venue, seed_venue.id):
         venue.lat, venue.lng = lat, lng
         return
 
@@ -56,7 +54,8 @@ async def upsert_venue(
         currency="GBP",
     )
     venue, _ = await create_venue(session, profile)
-    venue.player_key_hash = key_hash
+    venue.id = seed_venue.id
+    venue.player_key_hash = hash_player_key(seed_venue.player_key)
 
 
 async def create_test_patron(resources: Resources) -> None:

@@ -2,10 +2,12 @@
 
 import math
 from dataclasses import dataclass
+from uuid import UUID, uuid5
 
 from dev.backend.seed import catalog
 from dev.player.config import PlayerConfig, Playlist, Schedule, Slot, VenueMode
 
+VENUE_ID_NAMESPACE = UUID("2100df07-ec0f-41df-97ac-749fcba34b05")
 METERS_PER_DEGREE = 111_195
 DAILY = (1, 2, 3, 4, 5, 6, 7)
 WEEKEND = (5, 6)
@@ -28,6 +30,11 @@ class SeedVenue:
     north_m: int
     east_m: int
     slots: list[WeeklySlot]
+
+    @property
+    def id(self) -> UUID:
+        """Equal in every database, so the cover that the app derives from it is too."""
+        return uuid5(VENUE_ID_NAMESPACE, self.slug)
 
     @property
     def player_key(self) -> str:

@@ -9,6 +9,10 @@ import {getApiUrl, getPreviewUrl} from './addresses';
 import {ApiClient} from './ApiClient';
 import type {VenueDriver} from './VenueDriver';
 
+/** A development bundle tries to reach Metro, which a static export does not have. */
+const METRO_SOCKET_FAILURE =
+  /^WebSocket connection to '.*\/(hot|message)' failed/;
+
 /** One phone and its patron. It records each console error, warning and uncaught exception. */
 export class AppDriver {
   readonly displayName = 'Robin Ashby';
@@ -17,7 +21,7 @@ export class AppDriver {
   /** Calls the server with the app's session. Set by `register` and `signIn`. */
   api = new ApiClient('');
   private readonly consoleProblems: string[] = [];
-  private readonly allowedPatterns: RegExp[] = [];
+  private readonly allowedPatterns = [METRO_SOCKET_FAILURE];
 
   constructor(
     readonly page: Page,

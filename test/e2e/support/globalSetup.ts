@@ -1,16 +1,9 @@
 import {once} from 'node:events';
-import {
-  existsSync,
-  mkdirSync,
-  mkdtempSync,
-  readFileSync,
-  rmSync,
-} from 'node:fs';
+import {mkdirSync, mkdtempSync, rmSync} from 'node:fs';
 import {createServer, type Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {parseEnv} from 'node:util';
 
 import {expect, type FullConfig} from '@playwright/test';
 import sirv from 'sirv';
@@ -18,7 +11,6 @@ import sirv from 'sirv';
 import {getApiUrl, getInboxUrl} from './addresses';
 import {
   findFreePort,
-  REPOSITORY_ROOT,
   runCommand,
   runPythonModule,
   startPythonModule,
@@ -64,18 +56,11 @@ async function servePreview(dataDirectory: string): Promise<Server> {
   let directory = process.env.E2E_PREVIEW_DIRECTORY;
   if (!directory) {
     directory = path.join(dataDirectory, 'preview');
-    const exportOptions = ['--output-dir', directory];
+    // React and its libraries print their warnings only in a development bundle.
+    const exportOptions = ['--dev', '--no-minify', '--output-dir', directory];
     await runCommand('npm', ['run', 'export:preview', '--', ...exportOptions]);
   }
-  const serveFile = sirv(directory);
-  const server = createServer((request, response) => {
-    // Chromium requests this by itself, and would log a 404 as a console error.
-    if (request.url === '/favicon.ico') {
-      response.writeHead(204).end();
-    } else {
-      serveFile(request, response);
-    }
-  }).listen(0, '127.0.0.1');
+  const server = createServer(sirv(directory)).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return server;
 }
@@ -96,20 +81,16 @@ async function configureBackend(dataDirectory: string, previewServer: Server) {
     SMTP_PORT: await findFreePort(),
     SMTP_SECURITY: 'none',
     PASSWORD_HASH_ROUNDS: '4',
+    // The default would drop events and tasks whenever the machine is busy.
+    REDIS_TIMEOUT_SEC: '10',
     LOG_LEVEL: 'INFO',
   });
 }
 
 /** Returns the URL of database `name` on the server that DATABASE_URL names. */
 function formatDatabaseUrl(name: string): string {
-  const envPath = path.join(REPOSITORY_ROOT, '.env');
-  const fileVariables: NodeJS.Dict<string> = existsSync(envPath)
-    ? parseEnv(readFileSync(envPath, 'utf8'))
-    : {};
   const url = new URL(
-    process.env.DATABASE_URL ||
-      fileVariables.DATABASE_URL ||
-      'postgresql://127.0.0.1:5432',
+    process.env.DATABASE_URL || 'postgresql://127.0.0.1:5432',
   );
   url.pathname = `/${name}`;
   return url.toString();
