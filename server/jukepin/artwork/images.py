@@ -1,9 +1,10 @@
 """Decodes an uploaded image and re-encodes it in the two sizes that the app shows."""
 
+import struct
 from io import BytesIO
 from typing import NamedTuple
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
 
 from jukepin.artwork.errors import InvalidArtworkError
 
@@ -14,6 +15,7 @@ LIST_SIZE_PX = 192
 WEBP_QUALITY = 82
 PALETTE_COLOR_COUNT = 6
 BACKGROUND_COLOR = "white"
+UPRIGHT_ORIENTATION = 1
 
 
 class EncodedArtwork(NamedTuple):
@@ -49,7 +51,8 @@ def _decode_card_image(image: Image.Image) -> Image.Image:
     """Decode the first frame of `image` as an upright, opaque RGB square."""
     # A JPEG decodes at a fraction of its size when the result still covers the card.
     image.draft(None, (CARD_SIZE_PX, CARD_SIZE_PX))
-    ImageOps.exif_transpose(image, in_place=True)
+    image.load()
+    orientation = _read_orientation(image)
     if image.mode == "I;16":
         # `convert` clips 16-bit gray levels instead of scaling them.
         image = image.point(lambda level: level / 256)
@@ -57,7 +60,19 @@ def _decode_card_image(image: Image.Image) -> Image.Image:
     square_image = _crop_square(image.convert("RGBA"), CARD_SIZE_PX)
     card_image = Image.new("RGB", square_image.size, BACKGROUND_COLOR)
     card_image.paste(square_image, mask=square_image)
+    # `exif_transpose` re-encodes all tags of its image and fails on a malformed one, so it gets
+    # an image that has only the orientation.
+    card_image.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(card_image, in_place=True)
     return card_image
+
+
+def _read_orientation(image: Image.Image) -> int:
+    try:
+        orientation = image.getexif().get(ExifTags.Base.Orientation)
+    except (IndexError, SyntaxError, ValueError, struct.error):
+        return UPRIGHT_ORIENTATION
+    return orientation if isinstance(orientation, int) else UPRIGHT_ORIENTATION
 
 
 def _crop_square(image: Image.Image, max_size_px: int) -> Image.Image:

@@ -93,6 +93,7 @@ async def replace_manual_entries(
             for key, position in positions.items()
             if stored_positions.pop(key, None) != position
         }
+        # Runs for an unchanged chunk too, which gives the event loop its turn.
         await _upsert_manual_entries(write, playlist_key, changed_positions)
 
     for removed_keys in split_chunks(list(stored_positions)):

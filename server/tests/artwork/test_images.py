@@ -56,6 +56,20 @@ def test_applies_the_exif_rotation():
     assert card.getpixel((8, 56)) == approximate_color(BLUE)
 
 
+@pytest.mark.filterwarnings("ignore::UserWarning")
+@pytest.mark.parametrize("image_format", ["JPEG", "WEBP"])
+def test_accepts_an_image_whatever_byte_of_its_exif_data_is_damaged(image_format):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.XResolution: 72.0})
+    exif_bytes = exif.tobytes()
+
+    for index in range(len(exif_bytes)):
+        damaged_exif = exif_bytes[:index] + b"\x02" + exif_bytes[index + 1 :]
+        content = encode_image(Image.new("RGB", (8, 8)), image_format, exif=damaged_exif)
+
+        assert decode_card(content).size == (8, 8)
+
+
 def test_drops_the_exif_data():
     exif = Image.Exif()
     exif[ExifTags.Base.Artist] = "Sam"
