@@ -52,3 +52,21 @@ test('refetches subscribed queries on return to the foreground', async () => {
 
   await waitFor(() => expect(api.getRequests('GET /me')).toHaveLength(2));
 });
+
+test('does not watch connectivity in the background', async () => {
+  const {connectivity} = await startListening();
+
+  setAppState('background');
+
+  expect(connectivity.listeners.size).toBe(0);
+});
+
+test('learns on return that the connection was lost in the background', async () => {
+  const {connectivity, store} = await startListening();
+  setAppState('background');
+  connectivity.setOnline(false);
+
+  setAppState('active');
+
+  expect(selectIsOffline(store.getState())).toBe(true);
+});

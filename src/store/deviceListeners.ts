@@ -16,13 +16,16 @@ export function startDeviceListeners(
   connectivity: Connectivity,
 ): () => void {
   return setupListeners(dispatch, (_dispatch, queryActions) => {
-    const unsubscribeConnectivity = connectivity.subscribe(isOnline => {
+    function handleConnectivity(isOnline: boolean): void {
       const wasOnline = !selectIsOffline(getState());
       if (isOnline !== wasOnline) {
         dispatch(connectivityChanged(isOnline));
         dispatch(isOnline ? queryActions.onOnline() : queryActions.onOffline());
       }
-    });
+    }
+
+    // The subscription polls, so it lasts only while the app is in the foreground.
+    let unsubscribeConnectivity = connectivity.subscribe(handleConnectivity);
 
     const appStateSubscription = AppState.addEventListener('change', status => {
       // iOS reports `inactive` under a system dialog, while the app is still visible.
@@ -32,9 +35,12 @@ export function startDeviceListeners(
       }
       dispatch(foregroundChanged(isForeground));
       if (isForeground) {
+        unsubscribeConnectivity = connectivity.subscribe(handleConnectivity);
+        // iOS reports no network change to an app in the background.
         connectivity.refresh();
         dispatch(queryActions.onFocus());
       } else {
+        unsubscribeConnectivity();
         dispatch(queryActions.onFocusLost());
       }
     });

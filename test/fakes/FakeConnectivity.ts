@@ -3,7 +3,7 @@ import type {Connectivity} from '../../src/services/connectivity';
 export class FakeConnectivity implements Connectivity {
   isOnline = true;
   refreshCount = 0;
-  private readonly listeners = new Set<(isOnline: boolean) => void>();
+  readonly listeners = new Set<(isOnline: boolean) => void>();
 
   subscribe(listener: (isOnline: boolean) => void) {
     this.listeners.add(listener);
