@@ -1,5 +1,9 @@
 import {getApps} from '@react-native-firebase/app';
-import {getCrashlytics, recordError} from '@react-native-firebase/crashlytics';
+import {
+  type Crashlytics,
+  getCrashlytics,
+  recordError,
+} from '@react-native-firebase/crashlytics';
 
 import {createNativeCrashReporter} from './crashReporter';
 
@@ -11,7 +15,10 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
   recordError: jest.fn(),
 }));
 
+const defaultHandler = ErrorUtils.getGlobalHandler();
+
 beforeEach(jest.clearAllMocks);
+afterEach(() => ErrorUtils.setGlobalHandler(defaultHandler));
 
 function getRecordedError(error: unknown) {
   createNativeCrashReporter().recordError(error, 'render');
@@ -55,4 +62,24 @@ test('drops the other properties of an error', () => {
 
 test('wraps a thrown string in an Error, which Crashlytics requires', () => {
   expect(getRecordedError('failure')).toEqual(new Error('failure'));
+});
+
+test('redacts an uncaught error before the Crashlytics handler receives it', () => {
+  const crashlyticsHandler = jest.fn();
+  jest.mocked(getCrashlytics).mockImplementationOnce(() => {
+    ErrorUtils.setGlobalHandler(crashlyticsHandler);
+    return {} as Crashlytics;
+  });
+  createNativeCrashReporter();
+
+  ErrorUtils.getGlobalHandler()(new Error('no sam@example.com'), true);
+
+  expect(crashlyticsHandler).toHaveBeenCalledWith(
+    new Error('no [email]'),
+    true,
+  );
+});
+
+test('keeps the name of an error', () => {
+  expect(getRecordedError(new TypeError('failure')).name).toBe('TypeError');
 });

@@ -18,6 +18,11 @@ export function createNativeCrashReporter(): CrashReporter {
 
   // Creating the instance also installs the handler for uncaught JavaScript errors.
   const crashlytics = getCrashlytics();
+  const handleUncaughtError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) =>
+    handleUncaughtError(createRedactedError(error), isFatal),
+  );
+
   return {
     recordError(error, context) {
       recordError(crashlytics, createRedactedError(error), context);
@@ -25,12 +30,13 @@ export function createNativeCrashReporter(): CrashReporter {
   };
 }
 
-/** Copies only the message and the stack frames, since other properties may hold a request. */
+/** Copies only the name, the message and the stack frames, since other properties may hold a request. */
 function createRedactedError(error: unknown): Error {
   if (!(error instanceof Error)) {
     return new Error(redactText(String(error)));
   }
   const redactedError = new Error(redactText(error.message));
+  redactedError.name = error.name;
   redactedError.stack = error.stack?.replace(
     error.message,
     () => redactedError.message,
