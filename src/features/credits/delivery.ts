@@ -12,6 +12,7 @@ import {
 
 export type DeliverySummary = {
   deliveries: Delivery[];
+  /** Both counts omit transactions that were credited before. */
   creditedCount: number;
   undeliveredCount: number;
   isStoreAvailable: boolean;
@@ -39,7 +40,7 @@ export function deliverTransaction(
   };
 }
 
-/** Delivers every paid transaction that is not known to be credited. Never rejects. */
+/** Delivers every paid transaction that is unfinished or undelivered. Never rejects. */
 export function deliverUnfinishedPurchases({
   includeRefused = false,
 } = {}): AppThunk<Promise<DeliverySummary>> {
@@ -57,16 +58,23 @@ export function deliverUnfinishedPurchases({
         ...(unfinishedTransactions ?? []),
       ].map(transaction => [transaction.id, transaction]),
     );
+    const transactions = [...transactionsById.values()].filter(
+      ({id}) => includeRefused || knownDeliveries[id]?.status !== 'refused',
+    );
     const deliveries = await Promise.all(
-      [...transactionsById.values()]
-        .filter(
-          ({id}) => includeRefused || knownDeliveries[id]?.status !== 'refused',
-        )
-        .map(transaction => dispatch(deliverTransaction(transaction))),
+      transactions.map(transaction =>
+        dispatch(deliverTransaction(transaction)),
+      ),
     );
 
+    // A credited transaction is sent again only because the store failed to finish it.
+    const newStatuses = transactions.flatMap(({id}, index) =>
+      knownDeliveries[id]?.status === 'credited'
+        ? []
+        : [deliveries[index]?.status],
+    );
     const countDeliveries = (status: Delivery['status']) =>
-      deliveries.filter(delivery => delivery.status === status).length;
+      newStatuses.filter(newStatus => newStatus === status).length;
     return {
       deliveries,
       creditedCount: countDeliveries('credited'),

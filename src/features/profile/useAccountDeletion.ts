@@ -2,11 +2,11 @@ import {useState} from 'react';
 
 import type {ApiError} from '../../api/errors';
 import {useAppDispatch} from '../../store/hooks';
-import {deleteAccount} from '../auth/signOutThunks';
+import {deleteAccount} from '../auth/deleteAccount';
 import {deliverUnfinishedPurchases} from '../credits/delivery';
 
-export type DeletionState =
-  | {status: 'idle' | 'deleting' | 'balance_changed'}
+type DeletionState =
+  | {status: 'idle' | 'deleting' | 'balance_changed' | 'purchase_undelivered'}
   | {status: 'failed'; error: ApiError};
 
 type AccountDeletion = {
@@ -20,13 +20,20 @@ export function useAccountDeletion(): AccountDeletion {
   const [deletion, setDeletion] = useState<DeletionState>({status: 'idle'});
 
   async function confirmDeletion(): Promise<void> {
+    const isLossAccepted = deletion.status === 'purchase_undelivered';
     setDeletion({status: 'deleting'});
 
-    // A receipt cannot be redeemed after the deletion, and the confirmation
-    // did not state the credits that one adds now.
-    const {creditedCount} = await dispatch(deliverUnfinishedPurchases());
+    // A receipt cannot be redeemed after the deletion, so a payment that the
+    // confirmation did not state needs a confirmation of its own.
+    const {creditedCount, undeliveredCount} = await dispatch(
+      deliverUnfinishedPurchases(),
+    );
     if (creditedCount > 0) {
       setDeletion({status: 'balance_changed'});
+      return;
+    }
+    if (undeliveredCount > 0 && !isLossAccepted) {
+      setDeletion({status: 'purchase_undelivered'});
       return;
     }
 

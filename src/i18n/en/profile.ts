@@ -52,6 +52,10 @@ export const profile = {
     creditsLost_other: 'You will lose {{count, number}} credits',
     creditsLostUnknown: 'You will lose any credits you have',
     confirm: 'Delete my account',
+    confirmLoss: 'Delete anyway',
+    undeliveredTitle: 'A payment hasn’t been credited yet',
+    undeliveredMessage:
+      'If you delete your account now, that payment is lost. Keep your account and we’ll keep trying.',
     deleting: 'Deleting…',
     cancel: 'Keep my account',
     purchaseCredited:

@@ -136,6 +136,48 @@ describe('Delete account', () => {
     expect(api.getRequests('DELETE /me')).toEqual([]);
   });
 
+  test('deletes on the second confirmation although the store keeps a credited purchase', async () => {
+    const {api, services} = await openSheet('Delete account');
+    services.billing.addTransaction('credits_5');
+    jest.spyOn(services.billing, 'finish').mockRejectedValue(new Error());
+    api.on('POST /purchases', buildPurchase());
+    await pressButton('Delete my account');
+
+    await pressButton('Delete my account');
+
+    expect(api.getRequests('DELETE /me')).toHaveLength(1);
+  });
+
+  describe('with a paid purchase that cannot be credited', () => {
+    async function confirmOnce() {
+      const context = await openSheet('Delete account');
+      context.services.billing.addTransaction('credits_5');
+      context.api.on(
+        'POST /purchases',
+        errorResponse(503, 'store_unavailable'),
+      );
+      await pressButton('Delete my account');
+      return context;
+    }
+
+    test('warns of the loss in place of deleting', async () => {
+      const {api} = await confirmOnce();
+
+      expect(
+        screen.getByText('A payment hasn’t been credited yet'),
+      ).toBeOnTheScreen();
+      expect(api.getRequests('DELETE /me')).toEqual([]);
+    });
+
+    test('deletes once the patron accepts the loss', async () => {
+      const {api} = await confirmOnce();
+
+      await pressButton('Delete anyway');
+
+      expect(api.getRequests('DELETE /me')).toHaveLength(1);
+    });
+  });
+
   test('deletes the account while the store is unavailable', async () => {
     const {api, services} = await openSheet('Delete account');
     services.billing.isAvailable = false;

@@ -15,6 +15,8 @@ export function DeleteAccountSheet({visible, creditBalance, onDismiss}: Props) {
   const {t} = useTranslation();
   const {deletion, confirmDeletion, resetDeletion} = useAccountDeletion();
   const isDeleting = deletion.status === 'deleting';
+  const isPurchaseUndelivered = deletion.status === 'purchase_undelivered';
+  const confirmKey = isPurchaseUndelivered ? 'confirmLoss' : 'confirm';
 
   return (
     <ConfirmSheet
@@ -24,7 +26,7 @@ export function DeleteAccountSheet({visible, creditBalance, onDismiss}: Props) {
       title={t('profile.deletion.title')}
       message={t('profile.deletion.message')}
       confirmLabel={t(
-        isDeleting ? 'profile.deletion.deleting' : 'profile.deletion.confirm',
+        `profile.deletion.${isDeleting ? 'deleting' : confirmKey}`,
       )}
       cancelLabel={t('profile.deletion.cancel')}
       loading={isDeleting}
@@ -49,6 +51,13 @@ export function DeleteAccountSheet({visible, creditBalance, onDismiss}: Props) {
       )}
       {deletion.status === 'balance_changed' && (
         <Banner tone="info" title={t('profile.deletion.purchaseCredited')} />
+      )}
+      {isPurchaseUndelivered && (
+        <Banner
+          tone="danger"
+          title={t('profile.deletion.undeliveredTitle')}
+          message={t('profile.deletion.undeliveredMessage')}
+        />
       )}
     </ConfirmSheet>
   );

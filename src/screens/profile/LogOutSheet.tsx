@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {ConfirmSheet} from '../../components';
-import {logOut} from '../../features/auth/signOutThunks';
+import {signedOut} from '../../features/auth/sessionSlice';
 import {useAppDispatch} from '../../store/hooks';
 
 type Props = {
@@ -26,7 +26,7 @@ export function LogOutSheet({visible, venueName, onDismiss}: Props) {
           : t('profile.logOut.messageCheckedIn', {venue: venueName})
       }
       confirmLabel={t('profile.logOut.label')}
-      onConfirm={() => dispatch(logOut())}
+      onConfirm={() => dispatch(signedOut({reason: 'logged_out'}))}
       onDismiss={onDismiss}
     />
   );

@@ -3,21 +3,10 @@ import {sendRequest} from '../../api/request';
 import type {AppThunk} from '../../store';
 import {selectToken, signedOut} from './sessionSlice';
 
-// These requests bypass RTK Query, which aborts every running request on `signedOut`.
-
-/** Clears this phone at once, with or without a network, then revokes the token. */
-export function logOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, services) => {
-    const token = selectToken(getState());
-    dispatch(signedOut({reason: 'logged_out'}));
-    await sendRequest(
-      {url: '/auth/logout', method: 'POST'},
-      {endpoint: 'logOut', services, token},
-    );
-  };
-}
-
-/** Resolves with the error, or with null once the account is deleted. */
+/**
+ * Resolves with the error, or with null once the account is deleted. It bypasses
+ * RTK Query, which aborts every running request on `signedOut`.
+ */
 export function deleteAccount(): AppThunk<Promise<ApiError | null>> {
   return async (dispatch, getState, services) => {
     const token = selectToken(getState());
