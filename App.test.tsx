@@ -1,8 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import * as NativeSplash from 'expo-splash-screen';
 
 import {App} from './App';
+import {buildMe} from './test/builders';
 import {createTestServices} from './test/renderApp';
 
 jest.mock('expo-splash-screen', () => ({hide: jest.fn()}));
@@ -61,4 +68,21 @@ describe('when a component throws', () => {
       'jukepin:v1:slice:session',
     ]);
   });
+});
+
+test('stops writing to storage once it is unmounted', async () => {
+  const {api, services} = createTestServices();
+  let answerMe = () => {};
+  api.on(
+    'GET /me',
+    () => new Promise(resolve => (answerMe = () => resolve(buildMe()))),
+  );
+  await AsyncStorage.setItem('jukepin:v1:slice:session', '{"token":"token-1"}');
+  render(<App services={services} />);
+  await waitFor(() => expect(api.getRequests('GET /me')).toHaveLength(1));
+
+  screen.unmount();
+  await act(async () => answerMe());
+
+  expect(await AsyncStorage.getItem('jukepin:v1:query:getMe')).toBeNull();
 });

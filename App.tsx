@@ -28,12 +28,16 @@ export function App({services}: AppProps) {
   );
 }
 
-/** Owns the store, so that a restart from the error boundary gets a new one. */
+/** Owns the store. The error boundary and a recreated Android activity both mount a new one. */
 function AppContent({services}: AppProps) {
   const [store, setStore] = useState<AppStore | null>(null);
 
   useEffect(() => {
-    loadStore(services).then(setStore).finally(hideNativeSplash);
+    const lifetime = new AbortController();
+    loadStore(services, lifetime.signal)
+      .then(setStore)
+      .finally(hideNativeSplash);
+    return () => lifetime.abort();
   }, [services]);
 
   if (store === null) {

@@ -1,9 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {type InitialState, NavigationContainer} from '@react-navigation/native';
 import {act, cleanup, render} from '@testing-library/react-native';
 import type {ReactElement} from 'react';
 
-import {baseApi} from '../src/api/baseApi';
 import type {Me} from '../src/api/types';
 import {AppProviders} from '../src/AppProviders';
 import {signedIn} from '../src/features/auth/sessionSlice';
@@ -11,7 +9,7 @@ import {navigationRef} from '../src/navigation/navigationRef';
 import {RootNavigator} from '../src/navigation/RootNavigator';
 import type {RootStackParamList, TabParamList} from '../src/navigation/types';
 import type {Services} from '../src/services';
-import {type AppStore, loadStore} from '../src/store';
+import {loadStore} from '../src/store';
 import {connectivityChanged} from '../src/store/deviceSlice';
 import {defaultRoutes} from './fakes/defaultRoutes';
 import {FakeApi, type Routes} from './fakes/FakeApi';
@@ -34,7 +32,7 @@ export type TestOptions = {
   isOffline?: boolean;
 };
 
-const stores: AppStore[] = [];
+const storeLifetimes: AbortController[] = [];
 
 afterEach(stopApp);
 
@@ -56,8 +54,9 @@ export function createTestServices(options: TestOptions = {}) {
 /** The real store on fake services, with no UI. */
 export async function createTestStore(options: TestOptions = {}) {
   const {api, services} = createTestServices(options);
-  const store = await loadStore(services);
-  stores.push(store);
+  const lifetime = new AbortController();
+  storeLifetimes.push(lifetime);
+  const store = await loadStore(services, lifetime.signal);
   store.dispatch(connectivityChanged(services.connectivity.isOnline));
   if (options.isSignedIn ?? true) {
     store.dispatch(signedIn({token: TEST_TOKEN}));
@@ -74,13 +73,8 @@ export function renderApp(options: TestOptions = {}) {
 }
 
 /** Stops the app and starts it from storage, which alone decides whether it is signed in. */
-export async function restartApp(options: TestOptions = {}) {
-  // Stopping resets the query cache, which a killed process would not write to storage.
-  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+export function restartApp(options: TestOptions = {}) {
   stopApp();
-  await AsyncStorage.clear();
-  await AsyncStorage.multiSet(entries as [string, string][]);
-
   return renderApp({...options, isSignedIn: false});
 }
 
@@ -123,10 +117,7 @@ function buildNavigationState({
     : {routes: [{name: 'Tabs'}, {name: route, params}]};
 }
 
-/** Resetting the query cache cancels its timers. */
 function stopApp() {
   cleanup();
-  stores.splice(0).forEach(store => {
-    store.dispatch(baseApi.util.resetApiState());
-  });
+  storeLifetimes.splice(0).forEach(lifetime => lifetime.abort());
 }

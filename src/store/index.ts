@@ -7,6 +7,7 @@ import {
 
 import {apiCacheRestored, baseApi} from '../api/baseApi';
 import {signedOut} from '../features/auth/sessionSlice';
+import {createRevocationMiddleware} from '../features/auth/tokenRevocation';
 import type {Services} from '../services';
 import {createStateWriter, loadPersistedState} from './persistence';
 import {rootReducer, type RootState} from './rootReducer';
@@ -21,8 +22,11 @@ export type AppThunk<Result = void> = ThunkAction<
   UnknownAction
 >;
 
-/** Creates the store from the persisted state, and persists its later changes. */
-export async function loadStore(services: Services): Promise<AppStore> {
+/** Creates the store from the persisted state, and persists its changes until `signal` aborts. */
+export async function loadStore(
+  services: Services,
+  signal: AbortSignal,
+): Promise<AppStore> {
   const {slices, queries} = await loadPersistedState(services.crashReporter);
   const store = createStore(services, slices);
   store.dispatch(apiCacheRestored({...store.getState().api, queries}));
@@ -31,7 +35,15 @@ export async function loadStore(services: Services): Promise<AppStore> {
     store.getState(),
     services.crashReporter,
   );
-  store.subscribe(() => writeState(store.getState()));
+  store.subscribe(() => {
+    if (!signal.aborted) {
+      writeState(store.getState());
+    }
+  });
+  // Cancels the query cache's timers and running requests.
+  signal.addEventListener('abort', () =>
+    store.dispatch(baseApi.util.resetApiState()),
+  );
   return store;
 }
 
@@ -55,7 +67,7 @@ function createStore(services: Services, preloadedState: Partial<RootState>) {
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(listener.middleware)
+        .prepend(listener.middleware, createRevocationMiddleware(services))
         .concat(baseApi.middleware),
     // The default waits for an animation frame, and none is drawn in the background.
     enhancers: getDefaultEnhancers =>
