@@ -1,12 +1,10 @@
 """`jukepin serve`: uvicorn with the options that the API depends on."""
 
+from importlib import import_module
 from typing import Annotated, Any
 
 import typer
 import uvicorn
-
-from jukepin.commands import exit_on_expected_error
-from jukepin.settings import Settings
 
 UVICORN_OPTIONS: dict[str, Any] = {
     # The app logs its own requests; uvicorn's access log would include query strings.
@@ -28,7 +26,7 @@ def serve_api(
     workers: Annotated[int, typer.Option(min=1, help="Usually one for each CPU core")] = 1,
 ) -> None:
     """Run the production API."""
-    # Checked here, or each worker would fail with a traceback and be restarted.
-    with exit_on_expected_error():
-        Settings()
+    # The import checks the settings and configures the supervisor's log. Without it, an invalid
+    # setting would make every worker exit and be restarted without end.
+    import_module("jukepin.main")
     uvicorn.run("jukepin.main:app", host=host, port=port, workers=workers, **UVICORN_OPTIONS)

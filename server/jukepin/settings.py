@@ -1,12 +1,32 @@
 """Configuration, read from the environment."""
 
+import json
+from contextlib import suppress
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, TypeVar
+from urllib.parse import urlsplit
 from uuid import UUID
 
 import limits
-from pydantic import AfterValidator, Field, FilePath, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import AfterValidator, BeforeValidator, Field, FilePath, SecretStr
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+
+def validate_connection_url(url: str) -> str:
+    """Refuse what a driver would misread, since its error would quote part of the password."""
+    with suppress(ValueError):
+        parts = urlsplit(url)
+        # Reading `port` raises ValueError unless it is absent or a number.
+        if parts.port != 0 and url.count("@") == int("@" in parts.netloc):
+            return url
+    raise ValueError("must be SCHEME://USER:PASSWORD@HOST:PORT; percent-encode USER and PASSWORD")
+
+
+def parse_json_list(value: object) -> object:
+    try:
+        return json.loads(value) if isinstance(value, str) else value
+    except ValueError:
+        raise ValueError("must be a JSON list") from None
 
 
 def validate_rate(rate: str) -> str:
@@ -14,6 +34,10 @@ def validate_rate(rate: str) -> str:
     return rate
 
 
+ItemT = TypeVar("ItemT")
+
+JsonList = Annotated[list[ItemT], NoDecode, BeforeValidator(parse_json_list)]
+ConnectionUrl = Annotated[str, AfterValidator(validate_connection_url)]
 Rate = Annotated[str, AfterValidator(validate_rate)]
 """A rate limit in the notation of the `limits` library, such as "10 per 15 minutes"."""
 
@@ -25,9 +49,9 @@ class ConnectionSettings(BaseSettings):
         extra="ignore", env_ignore_empty=True, hide_input_in_errors=True
     )
 
-    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+    database_url: ConnectionUrl = Field(pattern=r"^postgres(ql)?://", repr=False)
     database_pool_size: int = Field(default=10, ge=1)
-    redis_url: str = Field(pattern=r"^rediss?://", repr=False)
+    redis_url: ConnectionUrl = Field(pattern=r"^rediss?://", repr=False)
     redis_key_prefix: str = "jukepin:"
     redis_timeout_sec: float = Field(default=0.25, gt=0)
 
@@ -38,7 +62,7 @@ class Settings(ConnectionSettings):
     artwork_directory: Path = Path("var/artwork")
     socket_ping_interval_sec: float = Field(default=10, gt=0, le=10)
 
-    auth_redirect_uris: list[str] = ["app.jukepin://auth/callback"]
+    auth_redirect_uris: JsonList[str] = ["app.jukepin://auth/callback"]
     password_hash_rounds: int = Field(default=12, ge=4, le=31)
     password_hash_concurrency: int = Field(default=1, ge=1)
     password_hash_max_pending: int = Field(default=100, ge=1)
@@ -61,4 +85,4 @@ class Settings(ConnectionSettings):
     app_store_app_id: int | None = Field(default=None, gt=0)
     app_store_root_certificate_file: FilePath | None = None
     play_store_service_account_file: FilePath | None = None
-    store_review_patron_ids: frozenset[UUID] = frozenset()
+    store_review_patron_ids: JsonList[UUID] = []

@@ -56,6 +56,14 @@ def test_refuses_a_root_certificate_that_is_not_der(settings, tmp_path):
         create_receipt_verifiers(settings)
 
 
+def test_refuses_a_file_that_is_not_a_service_account_key(settings, tmp_path):
+    settings.play_store_service_account_file = tmp_path / "google-services.json"
+    settings.play_store_service_account_file.write_text('{"project_info": {}}')
+
+    with pytest.raises(ValueError, match="PLAY_STORE_SERVICE_ACCOUNT_FILE"):
+        create_receipt_verifiers(settings)
+
+
 async def test_a_notification_gets_503_while_the_app_store_is_unconfigured(client):
     response = await client.post("/app-store/notifications", json={"signedPayload": "a.b.c"})
 
