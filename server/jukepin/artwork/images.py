@@ -35,7 +35,7 @@ def encode_artwork(content: bytes) -> EncodedArtwork:
     except Image.DecompressionBombError as error:
         raise too_many_pixels from error
     except UnidentifiedImageError as error:
-        raise InvalidArtworkError("file: must be a JPEG, PNG, WebP or GIF image") from error
+        raise InvalidArtworkError("file: is not a readable JPEG, PNG, WebP or GIF image") from error
     except (OSError, ValueError, SyntaxError) as error:
         raise InvalidArtworkError("file: the image data is corrupt or truncated") from error
 

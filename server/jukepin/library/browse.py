@@ -19,6 +19,10 @@ from jukepin.text import build_search_filter
 MAX_MATCH_COUNT = 1_000
 
 BROWSE_KEY: TypeAdapter[tuple[str, UUID]] = TypeAdapter(tuple[ExternalId, UUID])
+ENTRY_ORDER = (PlaylistEntry.sort_title, PlaylistEntry.track_key)
+TRACK_ORDER = (LibraryTrack.sort_title, LibraryTrack.key)
+SELECT_ENTRY_KEYS = select(PlaylistEntry.track_key).order_by(*ENTRY_ORDER)
+SELECT_TRACKS = select(*TRACK_COLUMNS, *TRACK_ORDER).order_by(*TRACK_ORDER)
 
 
 async def search_playlist_tracks(
@@ -76,15 +80,9 @@ async def _count_matches(session: AsyncSession, filters: list[ColumnElement[bool
 async def _select_page(
     session: AsyncSession, filters: list[ColumnElement[bool]], cursor: str | None, limit: int
 ) -> tuple[list[Track], str | None]:
-    sort_columns = (PlaylistEntry.sort_title, PlaylistEntry.track_key)
-    entries = select(*sort_columns).where(*filters).order_by(*sort_columns).limit(limit + 1)
+    entry_keys = SELECT_ENTRY_KEYS.where(*filters).limit(limit + 1)
     if cursor:
-        entries = entries.where(tuple_(*sort_columns) > decode_cursor(cursor, BROWSE_KEY))
-    page = entries.subquery()
-    result = await session.execute(
-        select(*TRACK_COLUMNS, page.c.sort_title, page.c.track_key)
-        .join(page, page.c.track_key == LibraryTrack.key)
-        .order_by(page.c.sort_title, page.c.track_key)
-    )
-    rows, next_cursor = split_page(result.all(), limit, lambda row: (row.sort_title, row.track_key))
+        entry_keys = entry_keys.where(tuple_(*ENTRY_ORDER) > decode_cursor(cursor, BROWSE_KEY))
+    result = await session.execute(SELECT_TRACKS.where(LibraryTrack.key.in_(entry_keys)))
+    rows, next_cursor = split_page(result.all(), limit, lambda row: (row.sort_title, row.key))
     return [build_track(row) for row in rows], next_cursor

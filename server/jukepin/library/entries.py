@@ -170,4 +170,4 @@ async def _change_entries(write: LibraryWrite, statement: Insert | Update | Dele
         select(changed.c.playlist_key, func.count()).group_by(changed.c.playlist_key)
     )
     for playlist_key, entry_count in rows:
-        write.record_entry_changes(playlist_key, entry_count)
+        write.changed_entry_counts[playlist_key] += entry_count

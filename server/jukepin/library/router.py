@@ -21,7 +21,19 @@ from jukepin.resources import ResourcesDep
 from jukepin.schemas import ItemList, SearchQuery
 from jukepin.venues.models import Venue
 
-BROWSED_COLUMNS = (LibraryPlaylist.venue_id, LibraryPlaylist.track_count, LibraryPlaylist.genres)
+SELECT_ACTIVE_PLAYLIST = (
+    select(LibraryPlaylist)
+    .options(
+        load_only(
+            LibraryPlaylist.venue_id,
+            LibraryPlaylist.track_count,
+            LibraryPlaylist.genres,
+            raiseload=True,
+        )
+    )
+    .join(Venue)
+    .where(Venue.active_playlist_id == LibraryPlaylist.id)
+)
 
 router = APIRouter(
     prefix="/venues/{venue_id}",
@@ -60,13 +72,8 @@ async def get_browsed_playlist(
     session: AsyncSession, patron_id: UUID, venue_id: UUID
 ) -> LibraryPlaylist:
     playlist = await session.scalar(
-        select(LibraryPlaylist)
-        .options(load_only(*BROWSED_COLUMNS, raiseload=True))
-        .join(Venue)
-        .where(
-            Venue.id == venue_id,
-            Venue.active_playlist_id == LibraryPlaylist.id,
-            build_check_in_exists(patron_id, venue_id),
+        SELECT_ACTIVE_PLAYLIST.where(
+            Venue.id == venue_id, build_check_in_exists(patron_id, venue_id)
         )
     )
     # A venue with a check-in is online, so it has an active playlist.

@@ -16,7 +16,7 @@ MAX_GENRE_TAG_COUNT = 1_000
 
 
 async def refresh_playlist_summaries(write: LibraryWrite) -> None:
-    for playlist_key in write.changed_playlist_keys:
+    for playlist_key, changed_entry_count in write.changed_entry_counts.items():
         result = await write.session.execute(
             select(
                 PlaylistEntry.genre,
@@ -29,11 +29,13 @@ async def refresh_playlist_summaries(write: LibraryWrite) -> None:
             .limit(MAX_GENRE_TAG_COUNT)
         )
         rows = result.all()
+        track_count = int(rows[0].track_count) if rows else 0
+        write.check_statistics(changed_entry_count, track_count)
         await write.session.execute(
             update(LibraryPlaylist)
             .where(LibraryPlaylist.key == playlist_key)
             .values(
-                track_count=int(rows[0].track_count) if rows else 0,
+                track_count=track_count,
                 genres=_count_genres({row.genre: row.tag_count for row in rows}),
             )
         )

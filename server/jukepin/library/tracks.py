@@ -45,8 +45,9 @@ async def upsert_tracks(write: LibraryWrite, tracks: list[TrackInput]) -> TrackU
         updated_count += len(updated_keys)
 
     if created_count:
-        await _check_track_limit(write)
-    write.changed_row_count += created_count
+        track_count = await _count_tracks(write)
+        _check_track_limit(track_count)
+        write.check_statistics(created_count, track_count)
     await refresh_playlist_summaries(write)
     return TrackUpsertResult(
         created_count=created_count,
@@ -124,11 +125,14 @@ def _derive_columns(venue_id: UUID, track: TrackInput) -> dict[str, Any]:
     }
 
 
-async def _check_track_limit(write: LibraryWrite) -> None:
+async def _count_tracks(write: LibraryWrite) -> int:
     result = await write.session.execute(
         select(func.count()).where(LibraryTrack.venue_id == write.venue_id)
     )
-    track_count = result.scalar_one()
+    return result.scalar_one()
+
+
+def _check_track_limit(track_count: int) -> None:
     if track_count > MAX_LIBRARY_TRACK_COUNT:
         raise LibraryLimitExceededError(
             f"tracks: the library would hold {track_count} tracks;"

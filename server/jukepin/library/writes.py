@@ -1,5 +1,6 @@
 """The transaction and the chunking that every library write shares."""
 
+from collections import Counter
 from collections.abc import AsyncIterator, Collection, Iterator, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
@@ -35,12 +36,14 @@ class LibraryWrite:
 
     session: AsyncSession
     venue_id: UUID
-    changed_playlist_keys: set[UUID] = field(default_factory=set)
-    changed_row_count: int = 0
+    # The number of added, updated and removed entries, by playlist key.
+    changed_entry_counts: Counter[UUID] = field(default_factory=Counter)
+    has_stale_statistics: bool = False
 
-    def record_entry_changes(self, playlist_key: UUID, entry_count: int) -> None:
-        self.changed_playlist_keys.add(playlist_key)
-        self.changed_row_count += entry_count
+    def check_statistics(self, changed_row_count: int, total_row_count: int) -> None:
+        """Schedule ANALYZE if the write made up at least half of a large library or playlist."""
+        if changed_row_count >= max(ANALYZE_THRESHOLD_ROW_COUNT, total_row_count / 2):
+            self.has_stale_statistics = True
 
 
 @asynccontextmanager
@@ -57,7 +60,7 @@ async def open_library_write(resources: Resources, venue_id: UUID) -> AsyncItera
             write = LibraryWrite(session, venue_id)
             yield write
 
-        if write.changed_row_count >= ANALYZE_THRESHOLD_ROW_COUNT:
+        if write.has_stale_statistics:
             await _refresh_statistics(resources)
 
 

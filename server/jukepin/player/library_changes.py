@@ -72,5 +72,5 @@ async def delete_playlist(resources: Resources, venue_id: UUID, playlist_id: str
 def has_changed_active_playlist(write: LibraryWrite, venue: Venue) -> bool:
     return (
         venue.active_playlist_id is not None
-        and derive_key(venue.id, venue.active_playlist_id) in write.changed_playlist_keys
+        and derive_key(venue.id, venue.active_playlist_id) in write.changed_entry_counts
     )

@@ -58,9 +58,9 @@ def test_applies_the_exif_rotation():
 
 @pytest.mark.filterwarnings("ignore::UserWarning")
 @pytest.mark.parametrize("image_format", ["JPEG", "WEBP"])
-def test_accepts_an_image_whatever_byte_of_its_exif_data_is_damaged(image_format):
+def test_accepts_an_image_with_a_damaged_exif_tag(image_format):
     exif = Image.Exif()
-    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.XResolution: 72.0})
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.YResolution: 72.0})
     exif_bytes = exif.tobytes()
 
     for index in range(len(exif_bytes)):
@@ -115,7 +115,7 @@ def test_refuses_more_than_40_megapixels(size):
     ids=["empty", "SVG", "BMP"],
 )
 def test_refuses_another_format(content):
-    with pytest.raises(InvalidArtworkError, match="must be a JPEG, PNG, WebP or GIF"):
+    with pytest.raises(InvalidArtworkError, match="not a readable JPEG, PNG, WebP or GIF"):
         encode_artwork(content)
 
 
