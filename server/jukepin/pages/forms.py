@@ -14,6 +14,8 @@ EMAIL_MAX_LENGTH = 254
 PASSWORD_MIN_LENGTH = 8
 PASSWORD_MAX_LENGTH = 128
 
+INVALID_EMAIL_MESSAGE = "Enter an e-mail like name@example.com."
+
 # Persian and Indic spelling and emoji sequences depend on these two invisible characters.
 JOINERS = "\N{ZERO WIDTH NON-JOINER}\N{ZERO WIDTH JOINER}"
 
@@ -46,11 +48,14 @@ def parse_email(value: str) -> str:
         raise ValueError("Enter your e-mail.")
     if len(email) > EMAIL_MAX_LENGTH:
         raise ValueError("This e-mail is too long.")
+    # A mail header would decode an RFC 2047 encoded word into other characters, newlines included.
+    if "=?" in email:
+        raise ValueError(INVALID_EMAIL_MESSAGE)
     try:
         # `test_environment` skips the DNS lookup and admits the reserved .test domain.
         address = validate_email(email, test_environment=True)
     except EmailNotValidError:
-        raise ValueError("Enter an e-mail like name@example.com.") from None
+        raise ValueError(INVALID_EMAIL_MESSAGE) from None
     return (address.ascii_email or address.normalized).lower()
 
 

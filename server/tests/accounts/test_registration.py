@@ -59,6 +59,7 @@ async def test_display_names_are_accepted_in_any_script(browser, typed, expected
         ("email", "", "Enter your e-mail."),
         ("email", "sam@example", "Enter an e-mail like name@example.com."),
         ("email", "sam@example.com\r\nBcc: a@example.com", "Enter an e-mail like"),
+        ("email", "=?utf-8?q?sam=0A?=@example.com", "Enter an e-mail like"),
         ("email", "s" * 250 + "@example.com", "This e-mail is too long."),
         ("password", "1234567", "Use at least 8 characters."),
         ("password", "x" * 129, "Use at most 128 characters."),
