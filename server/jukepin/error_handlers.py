@@ -13,7 +13,13 @@ from starlette.exceptions import HTTPException
 from jukepin.errors import ApiError, DatabaseUnavailableError, InvalidRequestError
 from jukepin.schemas import ErrorBody
 
+DATABASE_OUTAGE_ERRORS = (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError)
+
 logger = structlog.get_logger()
+
+
+def log_database_outage(error: Exception) -> None:
+    logger.error("database_unavailable", error=str(error))
 
 
 def build_response(
@@ -51,12 +57,15 @@ def add_error_handlers(app: FastAPI) -> None:
         reason = first_error["msg"].removeprefix("Value error, ")
         return render_error(InvalidRequestError(f"{field}: {reason}", details={"field": field}))
 
-    @app.exception_handler(sqlalchemy.exc.OperationalError)
-    @app.exception_handler(sqlalchemy.exc.TimeoutError)
     async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
-        logger.error("database_unavailable", error=str(error))
+        log_database_outage(error)
         return render_error(DatabaseUnavailableError(headers={"Retry-After": "1"}))
+
+    for error_type in DATABASE_OUTAGE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_error)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
-        return render_error(ApiError())
+        # This handler runs outside the middleware that adds the header to other responses.
+        request_id = structlog.contextvars.get_contextvars()["request_id"]
+        return render_error(ApiError(headers={"X-Request-Id": request_id}))

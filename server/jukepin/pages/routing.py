@@ -3,16 +3,14 @@
 from collections.abc import Callable, Coroutine
 from typing import Any
 
-import sqlalchemy.exc
-import structlog
 from fastapi import APIRouter, Request, Response
 from fastapi.routing import APIRoute
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
+from jukepin.error_handlers import DATABASE_OUTAGE_ERRORS, log_database_outage
 from jukepin.pages.authorization import InvalidLinkError
 from jukepin.pages.page import render_template
-
-logger = structlog.get_logger()
 
 
 class HostedPageRoute(APIRoute):
@@ -26,8 +24,10 @@ class HostedPageRoute(APIRoute):
                 return render_template("invalid_link.html", {}, status_code=400)
             except HTTPException as error:
                 return render_template("unreadable_form.html", {}, status_code=error.status_code)
-            except (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError) as error:
-                logger.error("database_unavailable", error=str(error))
+            except ClientDisconnect:
+                return render_template("unreadable_form.html", {}, status_code=400)
+            except DATABASE_OUTAGE_ERRORS as error:
+                log_database_outage(error)
                 return render_template("unavailable.html", {}, status_code=503)
 
         return handle_page_request

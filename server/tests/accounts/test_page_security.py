@@ -1,4 +1,5 @@
 import re
+from unittest.mock import AsyncMock
 
 import pytest
 from sqlalchemy.exc import OperationalError
@@ -152,6 +153,21 @@ async def test_an_oversized_form_gets_a_page_that_says_so(browser):
 
     assert page.status_code == 413
     assert "The form was too long" in page.text
+
+
+async def test_a_disconnect_during_a_submission_is_no_server_error(app):
+    scope = {
+        "type": "http",
+        "method": "POST",
+        "path": "/auth/sign-in",
+        "query_string": b"",
+        "headers": [(b"content-type", b"application/x-www-form-urlencoded")],
+    }
+    send = AsyncMock()
+
+    await app(scope, AsyncMock(return_value={"type": "http.disconnect"}), send)
+
+    assert send.call_args_list[0].args[0]["status"] == 400
 
 
 async def test_a_database_outage_gets_a_page_that_says_so(browser, resources, monkeypatch):

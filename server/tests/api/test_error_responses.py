@@ -1,4 +1,29 @@
+import httpx
 import pytest
+
+
+@pytest.fixture
+async def failed_response(app):
+    """The response of a route that raises an exception which no handler expects."""
+
+    @app.get("/failure")
+    async def raise_unexpected_error():
+        raise RuntimeError("internal detail")
+
+    transport = httpx.ASGITransport(app, raise_app_exceptions=False)
+    async with httpx.AsyncClient(transport=transport, base_url="http://test") as client:
+        return await client.get("/failure")
+
+
+def test_an_unexpected_exception_gets_the_error_body(failed_response):
+    assert failed_response.json() == {
+        "code": "internal_error",
+        "message": "The server failed to handle the request",
+    }
+
+
+def test_an_unexpected_exception_returns_the_request_id(failed_response):
+    assert "X-Request-Id" in failed_response.headers
 
 
 async def test_an_unknown_path_gets_the_error_body(client):
