@@ -92,7 +92,7 @@ async def list_purchases(
         .order_by(Purchase.created_at.desc(), Purchase.id.desc())
         .limit(limit + 1)
     )
-    if cursor is not None:
+    if cursor:
         cursor_key = decode_cursor(cursor, HISTORY_KEY)
         query = query.where(tuple_(Purchase.created_at, Purchase.id) < cursor_key)
 

@@ -88,6 +88,12 @@ async def test_history_is_paged_newest_first(buyer):
     assert last_page["nextCursor"] is None
 
 
+async def test_an_empty_cursor_selects_the_first_page(buyer):
+    await buy_credits(buyer)
+
+    assert len((await buyer.get_json("/me/purchases", cursor=""))["items"]) == 1
+
+
 async def test_history_omits_the_purchases_of_other_patrons(factory, buyer):
     await buy_credits(await factory.create_patron())
 
