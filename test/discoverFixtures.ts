@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import type {ReactTestInstance} from 'react-test-renderer';
 
 import type {Place, Venue} from '../src/api/types';
@@ -66,7 +66,8 @@ export function getListedNames(): string[] {
 }
 
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
+  const button = await screen.findByRole('button', {name});
+  await act(async () => fireEvent.press(button));
 }
 
 export function typeInto(label: 'Search venues' | 'Search area', text: string) {

@@ -37,6 +37,15 @@ const CONTROL_GROUPS: Record<string, Options> = {
     'Services off': {locationPermission: 'servicesOff'},
     'No signal': {locationPermission: 'timeout'},
   },
+  'Text size': {
+    '100%': {fontScale: 1},
+    '150%': {fontScale: 1.5},
+    '200%': {fontScale: 2},
+  },
+  Map: {
+    Available: {isMapAvailable: true},
+    Unavailable: {isMapAvailable: false},
+  },
   Connectivity: {
     Online: {isOnline: true},
     Offline: {isOnline: false},

@@ -2,6 +2,8 @@ import type {LocationService} from '../../src/services/location';
 import {previewSettings} from './settings';
 
 const APPROXIMATE_ACCURACY_M = 2_000;
+/** Long enough to see the locating state, and shorter than a phone's wait. */
+const TIMEOUT_DELAY_MS = 1_500;
 
 function grantPermission() {
   previewSettings.set({locationPermission: 'granted'});
@@ -30,6 +32,9 @@ export const previewLocation: LocationService = {
         return {position: {...coordinates, accuracyM: APPROXIMATE_ACCURACY_M}};
       case 'prompt':
         return {failure: 'denied'};
+      case 'timeout':
+        await new Promise(resolve => setTimeout(resolve, TIMEOUT_DELAY_MS));
+        return {failure: 'timeout'};
       default:
         return {failure: locationPermission};
     }

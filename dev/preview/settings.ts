@@ -7,6 +7,8 @@ export type LocationPermission =
 export type PreviewSettings = {
   /** Read once, at start. */
   apiUrl: string;
+  /** The system's text size. Read once, at start. */
+  fontScale: number;
   latitude: number;
   longitude: number;
   accuracyM: number;
@@ -34,6 +36,7 @@ const STORAGE_KEY = 'jukepin-preview-settings';
 // metro.config.js derives these variables from API_PORT, SEED_LATITUDE and SEED_LONGITUDE.
 export const DEFAULT_SETTINGS: PreviewSettings = {
   apiUrl: `http://127.0.0.1:${process.env.EXPO_PUBLIC_API_PORT || 8000}`,
+  fontScale: 1,
   latitude: Number(process.env.EXPO_PUBLIC_SEED_LATITUDE || 51.451),
   longitude: Number(process.env.EXPO_PUBLIC_SEED_LONGITUDE || -2.595),
   accuracyM: 15,

@@ -18,6 +18,9 @@ export type PositionOptions = {
   maximumAgeMs: number;
 };
 
+/** The app's permissions, or the device-wide location switch. */
+export type SettingsPage = 'permission' | 'locationServices';
+
 export interface LocationService {
   /** Whether this installation has already shown the system's dialog. */
   hasRequestedPermission(): Promise<boolean>;
@@ -25,6 +28,5 @@ export interface LocationService {
   requestPermission(): Promise<void>;
   /** Call only after permission was requested. Never rejects. */
   getPosition(options: PositionOptions): Promise<PositionResult>;
-  /** Opens the app's permissions, or the device-wide location switch. */
-  openSettings(page: 'permission' | 'locationServices'): Promise<void>;
+  openSettings(page: SettingsPage): Promise<void>;
 }

@@ -21,6 +21,14 @@ export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+export function findNearest<Item extends Coordinates>(
+  items: Item[],
+  origin: Coordinates,
+): Item | undefined {
+  const distancesM = items.map(item => calculateDistanceM(origin, item));
+  return items[distancesM.indexOf(Math.min(...distancesM))];
+}
+
 /** Maps any longitude into [-180, 180]; a panned map reports values beyond it. */
 export function wrapLongitude(lng: number): number {
   return lng - 360 * Math.round(lng / 360);

@@ -9,7 +9,7 @@ import {
 import {StyleSheet, View} from 'react-native';
 
 import type {MapViewProps} from '../../../src/services/map';
-import {DEFAULT_SETTINGS} from '../settings';
+import {DEFAULT_SETTINGS, usePreviewSettings} from '../settings';
 import {drawBaseMap} from './drawBaseMap';
 import {getScreenOffset, panCamera, zoomCamera, type Point} from './projection';
 import {usePreviewCamera} from './usePreviewCamera';
@@ -35,12 +35,19 @@ function getPointerOffset(event: MouseEvent<HTMLElement>): Point {
 
 /** Stands in for Mapbox: drag to pan; scroll or double-click to zoom. */
 export function PreviewMapView(props: MapViewProps) {
-  const {colorScheme, markers, circle, onPress} = props;
+  const {colorScheme, markers, circle, onPress, onLoadError} = props;
   const {camera, applyGesture} = usePreviewCamera(props);
   const [{width, height}, setSize] = useState({width: 0, height: 0});
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const dragRef = useRef<{offset: Point; hasMoved: boolean} | null>(null);
   const pixelRatio = window.devicePixelRatio;
+
+  const {isMapAvailable} = usePreviewSettings();
+  useLayoutEffect(() => {
+    if (!isMapAvailable) {
+      onLoadError();
+    }
+  }, [isMapAvailable, onLoadError]);
 
   useLayoutEffect(() => {
     const context = canvasRef.current?.getContext('2d');

@@ -27,7 +27,7 @@ const BLOCK_SIZE_M = 85;
 /** Each class of road is this many times sparser than the one below it. */
 const ROAD_CLASS_RATIO = 4;
 const MIN_BLOCK_SIZE_PT = 12;
-const RIVER_OFFSET_M = 400;
+const RIVER_OFFSET_M = 310;
 const RIVER_SPACING_M = 5200;
 const RIVER_WIDTH_M = 130;
 
@@ -36,7 +36,7 @@ type Extent = {x: number; y: number; radius: number; metersPerPoint: number};
 
 /** A stable pseudo-random number in [0, 1) for a grid cell. */
 function hashCell(column: number, row: number): number {
-  const value = Math.sin(column * 127.1 + row * 311.7 + 4.2) * 43758.5453;
+  const value = Math.sin(column * 127.1 + row * 311.7 + 5.1) * 43758.5453;
   return value - Math.floor(value);
 }
 

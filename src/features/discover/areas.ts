@@ -8,6 +8,8 @@ import {
 import type {VenueQuery} from './discoverApi';
 
 const DEFAULT_RADIUS_M = 25_000;
+/** Smaller, so that a town's list is not filled by the next city. */
+const PLACE_RADIUS_M = 15_000;
 const MAX_RADIUS_M = 500_000;
 /** A reply holds only the nearest venues, so it is reloaded well inside its radius. */
 const RELOAD_DISTANCE_M = 2_000;
@@ -28,7 +30,7 @@ export function createPlaceArea(place: Place): Area {
     place,
     center: {lat: place.lat, lng: place.lng},
     zoom: PLACE_ZOOM,
-    radiusM: DEFAULT_RADIUS_M,
+    radiusM: PLACE_RADIUS_M,
   };
 }
 

@@ -27,7 +27,8 @@ export function useAreaVenues(area: Area, isLocating: boolean) {
   const {currentData, data, error, fulfilledTimeStamp} = query;
 
   useEffect(() => {
-    if (currentData && fulfilledTimeStamp) {
+    // Panning across an empty area must not erase the list kept for offline use.
+    if (currentData?.length && fulfilledTimeStamp) {
       dispatch(
         venueListLoaded({venues: currentData, loadedAtMs: fulfilledTimeStamp}),
       );
@@ -42,8 +43,7 @@ export function useAreaVenues(area: Area, isLocating: boolean) {
 
   // `error` outlives the start of a retry, so the stale marker does not flicker.
   const isUnreachable = isOffline || error !== undefined;
-  const staleList =
-    isUnreachable && cachedList?.venues.length ? cachedList : null;
+  const staleList = isUnreachable ? cachedList : null;
 
   function getStatus(): 'loading' | 'ready' | 'failed' {
     if (isUnreachable) {

@@ -3,7 +3,11 @@ import {useWindowDimensions} from 'react-native';
 
 import type {Venue} from '../../api/types';
 import {MAX_MAP_ZOOM, MIN_MAP_ZOOM, type MapCamera} from '../../services/map';
-import {calculateMetersPerPoint} from '../../utils/geo';
+import {
+  calculateDistanceM,
+  calculateMetersPerPoint,
+  findNearest,
+} from '../../utils/geo';
 import type {Area} from './areas';
 import {
   createClusterIndex,
@@ -16,7 +20,7 @@ import type {Discover} from './useDiscover';
 
 const WORLD_CAMERA: MapCamera = {center: {lat: 30, lng: 0}, zoom: MIN_MAP_ZOOM};
 const CITY_ZOOM = 13;
-const VENUE_ZOOM = 15.5;
+const VENUE_ZOOM = 15;
 
 export type VenueMapControls = ReturnType<typeof useVenueMap>;
 
@@ -53,6 +57,13 @@ export function useVenueMap({
     setDismissedQuery(search.query);
   }
 
+  function getVisibleRadiusM({center, zoom}: MapCamera): number {
+    return (
+      (Math.hypot(width, height) / 2) *
+      calculateMetersPerPoint(center.lat, zoom)
+    );
+  }
+
   function moveCamera(target: MapCamera) {
     setCameraTarget(target);
     setCamera(target);
@@ -78,9 +89,15 @@ export function useVenueMap({
     selectedVenues.length === 1 ? selectedVenues[0] : undefined;
   const isSelectionClustered =
     selectedVenue && !visibleGroups.some(({id}) => id === selectedVenue.id);
+  const nearestVenue = findNearest(venues, camera.center);
+  const isViewEmpty =
+    nearestVenue &&
+    calculateDistanceM(camera.center, nearestVenue) > getVisibleRadiusM(camera);
 
   return {
     cameraTarget,
+    /** Set when venues are loaded but none of them is in view. */
+    nearestHiddenVenue: isViewEmpty ? nearestVenue : undefined,
     groups: isSelectionClustered
       ? [...visibleGroups, createPinGroup(selectedVenue)]
       : visibleGroups,
@@ -94,6 +111,10 @@ export function useVenueMap({
     selectGroup(group: VenueGroup) {
       if (group.expansionZoom === null) {
         selectVenues(group.venues);
+        // The card would cover a pin in the lower half of the map.
+        if (group.coordinates.lat < camera.center.lat) {
+          moveCamera({center: group.coordinates, zoom: camera.zoom});
+        }
         return;
       }
       selectVenues([]);
@@ -117,11 +138,7 @@ export function useVenueMap({
       const hasEveryVenue =
         area.kind === 'anywhere' && areaVenues.venues.length < MAX_VENUE_COUNT;
       if (!hasEveryVenue && areaVenues.staleSinceMs === null) {
-        const metersPerPoint = calculateMetersPerPoint(
-          idleCamera.center.lat,
-          idleCamera.zoom,
-        );
-        followMap(idleCamera, (Math.hypot(width, height) / 2) * metersPerPoint);
+        followMap(idleCamera, getVisibleRadiusM(idleCamera));
       }
     },
   };

@@ -21,6 +21,6 @@ export function formatVenueStatus(venue: Venue, nowMs: number): string {
     return venue.activePlaylistName || i18n.t('venue.status.playing');
   }
   return i18n.t(`venue.status.${getOfflineReason(venue, nowMs)}`, {
-    time: venue.nextOpenAt && formatUpcomingTime(venue.nextOpenAt, nowMs),
+    time: venue.nextOpenAt ? formatUpcomingTime(venue.nextOpenAt, nowMs) : '',
   });
 }

@@ -36,7 +36,7 @@ export const discover = {
   prompt: {
     title: 'Find the music around you',
     message:
-      'Jukepin uses your location to show nearby venues and to confirm you’re there when you check in. We never store it.',
+      'Your location finds nearby venues and checks you in. We never store it.',
     allow: 'Allow location',
     dismiss: 'Not now',
   },
@@ -64,7 +64,7 @@ export const discover = {
     areaTitle: 'No venues here yet.',
     message: 'Heading somewhere else tonight?',
     action: 'Search another area',
-    offlineMessage: 'Venues will appear as soon as you’re back online.',
+    offlineMessage: 'Venues will appear when you reconnect.',
     errorTitle: 'Couldn’t load venues',
   },
   map: {
@@ -75,6 +75,7 @@ export const discover = {
     cluster: '{{count}} venues, {{onlineCount}} online',
     zoomHint: 'Zooms in',
     sharedSpot: '{{count}} venues here',
+    showNearest: 'Show the nearest venue',
     viewVenue: 'View venue',
     viewSchedule: 'View schedule',
     matches_one: '{{count}} match',

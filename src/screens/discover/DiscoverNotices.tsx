@@ -1,13 +1,13 @@
 import {isSameDay} from 'date-fns';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Banner, Button} from '../../components';
 import {requestPosition} from '../../features/discover/locationSlice';
 import type {Discover} from '../../features/discover/useDiscover';
 import {useServices} from '../../services/context';
 import {useAppDispatch} from '../../store/hooks';
-import {spacing} from '../../theme';
+import {createThemedStyles, radii} from '../../theme';
 import {formatClockTime, formatPastTime} from '../../utils/format';
 
 type Props = {discover: Discover};
@@ -76,6 +76,8 @@ function LocationBanner({discover: {area, locationStatus}}: Props) {
 
 function ReturnHomeButton({discover: {homeArea, returnHome}}: Props) {
   const {t} = useTranslation();
+  const styles = useStyles();
+
   function getLabel(): string {
     if (homeArea.kind === 'place') {
       return t('discover.area.backToPlace', {name: homeArea.place.name});
@@ -99,22 +101,30 @@ function ReturnHomeButton({discover: {homeArea, returnHome}}: Props) {
 
 /** What makes the venues shown differ from "live, and near the patron". */
 export function DiscoverNotices({discover}: Props) {
+  const styles = useStyles();
   const {staleSinceMs} = discover.areaVenues;
   return (
     <View style={styles.notices}>
-      {staleSinceMs === null ? (
-        <>
+      <View style={styles.bannerBackdrop}>
+        {staleSinceMs === null ? (
           <LocationBanner discover={discover} />
-          {discover.isAwayFromHome && <ReturnHomeButton discover={discover} />}
-        </>
-      ) : (
-        <StaleBanner discover={discover} staleSinceMs={staleSinceMs} />
+        ) : (
+          <StaleBanner discover={discover} staleSinceMs={staleSinceMs} />
+        )}
+      </View>
+      {discover.isAwayFromHome && staleSinceMs === null && (
+        <ReturnHomeButton discover={discover} />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  notices: {gap: spacing.xs, pointerEvents: 'box-none'},
+const useStyles = createThemedStyles(({colors}) => ({
+  notices: {pointerEvents: 'box-none'},
+  // A banner's tint is translucent, and the map must not show through it.
+  bannerBackdrop: {
+    borderRadius: radii.field,
+    backgroundColor: colors.background,
+  },
   returnButton: {alignSelf: 'center'},
-});
+}));

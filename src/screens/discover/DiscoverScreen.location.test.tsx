@@ -37,7 +37,9 @@ describe('before permission was requested', () => {
   test('gives the reason without reading the position', async () => {
     const location = await renderWithLocation({isPermissionRequested: false});
 
-    expect(await screen.findByText(/uses your location to/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/Your location finds nearby venues/),
+    ).toBeOnTheScreen();
     expect(location.reads).toEqual([]);
   });
 
@@ -156,7 +158,10 @@ test("never writes the patron's position to storage", async () => {
   });
   await screen.findByText('Zebra Bar');
 
-  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  const entries = await act(async () =>
+    AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
+  );
 
+  expect(JSON.stringify(entries)).toContain('Zebra Bar');
   expect(JSON.stringify(entries)).not.toMatch(/51\.472|2\.613/);
 });

@@ -5,6 +5,7 @@ import {
   getListedNames,
   pressButton,
   renderDiscover,
+  searchAreaForBath,
   typeInto,
 } from '../../../test/discoverFixtures';
 import {restartApp} from '../../../test/renderApp';
@@ -37,6 +38,18 @@ test('shows the cached list, marked stale, on an offline cold start', async () =
   expect(getListedNames()).toEqual(['Harbour Lounge', 'Café Brønd']);
 });
 
+test('keeps the cached list after a visit to an area without venues', async () => {
+  const {api} = await renderDiscover([LOUNGE]);
+  await screen.findByText('Harbour Lounge');
+  api.on('GET /venues', {items: []});
+  await searchAreaForBath();
+  await screen.findByText('No venues in Bath yet.');
+
+  await restartApp({isOffline: true});
+
+  expect(await screen.findByText('Harbour Lounge')).toBeOnTheScreen();
+});
+
 test('searches the cached list', async () => {
   await restartOffline();
 
@@ -67,9 +80,7 @@ test('explains an offline start with no cached list', async () => {
   await renderDiscover([LOUNGE], {isOffline: true});
 
   expect(
-    await screen.findByText(
-      'Venues will appear as soon as you’re back online.',
-    ),
+    await screen.findByText('Venues will appear when you reconnect.'),
   ).toBeOnTheScreen();
 });
 

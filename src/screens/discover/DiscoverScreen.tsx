@@ -79,7 +79,7 @@ export function DiscoverScreen() {
   }
 
   return (
-    <Screen>
+    <Screen avoidsKeyboard>
       <DiscoverHeader discover={discover} tab={tab} onTabChange={changeTab} />
       <SearchBar
         venueText={venueText}

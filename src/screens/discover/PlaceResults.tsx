@@ -121,7 +121,6 @@ export function PlaceResults({search, onSelectPlace, onSelectNearMe}: Props) {
 
   return (
     <ScrollView
-      automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}>

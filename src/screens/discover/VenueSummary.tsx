@@ -36,9 +36,10 @@ export function VenueSummary({venue, context, coverSize}: Props) {
           <Text
             variant="caption"
             color={detailColor}
-            numberOfLines={2}
+            numberOfLines={venue.online ? 1 : 2}
             style={styles.status}>
-            {status}
+            {/* A no-break space keeps "10 pm" on one line. */}
+            {status.replace(/(\d) /g, '$1\u00a0')}
           </Text>
         </View>
       </View>

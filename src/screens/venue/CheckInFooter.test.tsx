@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {setAppState} from '../../../test/appState';
 import {buildCheckIn, buildMe, buildVenueDetail} from '../../../test/builders';
@@ -110,6 +111,18 @@ test('refuses at 800 m without sending the position', async () => {
 
   expect(await screen.findByText('You’re 800 m away')).toBeOnTheScreen();
   expect(api.getRequests('POST /checkins')).toEqual([]);
+});
+
+test('announces a refusal to screen readers', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  await renderVenueAt(800);
+
+  await pressButton('Check in');
+
+  await screen.findByRole('alert');
+  expect(announce).toHaveBeenCalledWith(
+    'You’re 800 m away. Get within 300 m of Harbour Lounge to check in.',
+  );
 });
 
 test('drops the distance refusal once the patron has walked closer', async () => {

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Venue} from '../../api/types';
 import {Banner, Button, Icon, type IconName, Text} from '../../components';
@@ -13,7 +13,7 @@ import {
   formatVenueStatus,
   getOfflineReason,
 } from '../../features/venue/venueStatus';
-import type {ColorName} from '../../theme';
+import {type ColorName, spacing} from '../../theme';
 import {formatDistance} from '../../utils/format';
 import {CheckInProblemBanner} from './CheckInProblemBanner';
 
@@ -54,6 +54,8 @@ type Props = {venue: Venue; isDeviceOffline: boolean; nowMs: number};
 export function CheckInFooter({venue, isDeviceOffline, nowMs}: Props) {
   const {t} = useTranslation();
   const controls = useCheckIn(venue);
+  // Enlarged text or a long name must not push the button off the screen.
+  const maxStatusHeight = useWindowDimensions().height * 0.4;
   const {otherVenueName, phase, problem} = controls;
 
   if (controls.isCheckedInHere && venue.online && phase === 'idle') {
@@ -115,7 +117,12 @@ export function CheckInFooter({venue, isDeviceOffline, nowMs}: Props) {
 
   return (
     <>
-      {renderStatus()}
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={{maxHeight: maxStatusHeight}}
+        contentContainerStyle={styles.status}>
+        {renderStatus()}
+      </ScrollView>
       <Button
         label={t(`venue.checkIn.${phase === 'idle' ? 'action' : phase}`)}
         loading={phase !== 'idle'}
@@ -127,6 +134,7 @@ export function CheckInFooter({venue, isDeviceOffline, nowMs}: Props) {
 }
 
 const styles = StyleSheet.create({
+  status: {gap: spacing.sm},
   hint: {
     flexDirection: 'row',
     alignItems: 'center',

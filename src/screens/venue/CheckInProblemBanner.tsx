@@ -1,65 +1,49 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Banner} from '../../components';
+import {announce, Banner, type IconName} from '../../components';
 import type {CheckInProblem} from '../../features/venue/checkIn';
-import {
-  CHECK_IN_RADIUS_M,
-  formatOutOfRangeDistance,
-} from '../../features/venue/proximity';
-import {getErrorMessage} from '../../i18n';
+import {describeProblem} from '../../features/venue/problemMessages';
 import {useServices} from '../../services/context';
-import {formatDistance} from '../../utils/format';
+import type {SettingsPage} from '../../services/location';
+
+const PRESENTATIONS: Record<
+  CheckInProblem['kind'],
+  {icon: IconName; settingsPage?: SettingsPage}
+> = {
+  denied: {icon: 'map-marker-off-outline', settingsPage: 'permission'},
+  servicesOff: {
+    icon: 'map-marker-off-outline',
+    settingsPage: 'locationServices',
+  },
+  approximate: {icon: 'crosshairs-question', settingsPage: 'permission'},
+  timeout: {icon: 'crosshairs-question'},
+  tooFar: {icon: 'map-marker-distance'},
+  request: {icon: 'alert-circle'},
+};
 
 type Props = {problem: CheckInProblem; venueName: string};
 
 export function CheckInProblemBanner({problem, venueName}: Props) {
   const {t} = useTranslation();
   const {location} = useServices();
+  const {icon, settingsPage} = PRESENTATIONS[problem.kind];
+  const {title, message} = describeProblem(problem, venueName);
 
-  if (problem.kind === 'tooFar') {
-    return (
-      <Banner
-        tone="danger"
-        icon="map-marker-distance"
-        title={t('venue.problem.tooFarTitle', {
-          distance: formatOutOfRangeDistance(problem.distanceM),
-        })}
-        message={t('venue.problem.tooFarMessage', {
-          radius: formatDistance(CHECK_IN_RADIUS_M),
-          name: venueName,
-        })}
-      />
-    );
-  }
-  if (problem.kind === 'request') {
-    return (
-      <Banner
-        tone="danger"
-        title={t('venue.problem.requestTitle')}
-        message={getErrorMessage(problem.error)}
-      />
-    );
-  }
+  useEffect(() => announce(`${title}. ${message}`), [title, message]);
 
-  const {kind} = problem;
-  const settingsAction = {
-    label: t('common.openSettings'),
-    onPress: () =>
-      location.openSettings(
-        kind === 'servicesOff' ? 'locationServices' : 'permission',
-      ),
-  };
   return (
     <Banner
       tone="danger"
-      icon={
-        kind === 'denied' || kind === 'servicesOff'
-          ? 'map-marker-off-outline'
-          : 'crosshairs-question'
+      icon={icon}
+      title={title}
+      message={message}
+      action={
+        settingsPage && {
+          label: t('common.openSettings'),
+          onPress: () => location.openSettings(settingsPage),
+        }
       }
-      title={t(`venue.problem.${kind}Title`)}
-      message={t(`venue.problem.${kind}Message`)}
-      action={kind === 'timeout' ? undefined : settingsAction}
     />
   );
 }

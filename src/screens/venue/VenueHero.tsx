@@ -1,45 +1,81 @@
 import {LinearGradient} from 'expo-linear-gradient';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {Venue} from '../../api/types';
 import {Cover, Icon, ModeTag, Tag, Text} from '../../components';
-import {spacing, useTheme, withAlpha} from '../../theme';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  useTheme,
+  withAlpha,
+} from '../../theme';
 
 const COVER_TO_WINDOW_HEIGHT_RATIO = 0.34;
 /** How far the text reaches up into the faded part of the cover. */
 const TEXT_OVERLAP = 44;
 const LONG_NAME_LENGTH = 28;
 
+type Props = {venue: Venue};
+
 export function useCoverHeight(): number {
-  return useWindowDimensions().height * COVER_TO_WINDOW_HEIGHT_RATIO;
+  return Math.round(
+    useWindowDimensions().height * COVER_TO_WINDOW_HEIGHT_RATIO,
+  );
 }
 
-export function VenueHero({venue}: {venue: Venue}) {
-  const {t} = useTranslation();
+/** Fills the top of the screen and fades into the dark background. */
+function FadedCover({venue}: Props) {
+  const styles = useStyles();
   const {colors} = useTheme();
-  const coverHeight = useCoverHeight();
   const fade = (alpha: number) => withAlpha(colors.background, alpha);
+  return (
+    <View style={[styles.fadedCover, {height: useCoverHeight()}]}>
+      <Cover id={venue.id} muted={!venue.online} />
+      {/* The upper stop keeps the status bar legible on any cover. */}
+      <LinearGradient
+        colors={[fade(0.6), fade(0), fade(0.1), fade(0.88), fade(1)]}
+        locations={[0, 0.28, 0.48, 0.84, 1]}
+        style={styles.fade}
+      />
+    </View>
+  );
+}
+
+/** For the light theme, whose dark status bar would be lost on a dark cover. */
+function FramedCover({venue}: Props) {
+  const styles = useStyles();
+  const {top} = useSafeAreaInsets();
+  const height = useCoverHeight() - top - TEXT_OVERLAP;
+  return (
+    <View style={[styles.framedCover, {height, marginTop: top}]}>
+      <Cover id={venue.id} muted={!venue.online} />
+    </View>
+  );
+}
+
+export function VenueHero({venue}: Props) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {isDark} = useTheme();
 
   return (
     <View>
-      <View style={[styles.cover, {height: coverHeight}]}>
-        <Cover id={venue.id} muted={!venue.online} />
-        {/* The upper stop keeps the status bar legible on any cover. */}
-        <LinearGradient
-          colors={[fade(0.6), fade(0), fade(0.1), fade(0.88), fade(1)]}
-          locations={[0, 0.28, 0.48, 0.84, 1]}
-          style={StyleSheet.absoluteFill}
-        />
-      </View>
+      {isDark ? <FadedCover venue={venue} /> : <FramedCover venue={venue} />}
       <View style={styles.text}>
         <View style={styles.tags}>
-          {venue.online ? (
-            <Tag dot tone="accent" label={t('venue.online')} />
-          ) : (
-            <Tag label={t('venue.offline')} />
-          )}
-          <ModeTag mode={venue.mode} muted={!venue.online} />
+          <View style={styles.tagBackdrop}>
+            {venue.online ? (
+              <Tag dot tone="accent" label={t('venue.online')} />
+            ) : (
+              <Tag label={t('venue.offline')} />
+            )}
+          </View>
+          <View style={styles.tagBackdrop}>
+            <ModeTag mode={venue.mode} muted={!venue.online} />
+          </View>
         </View>
         <Text
           role="heading"
@@ -57,10 +93,20 @@ export function VenueHero({venue}: {venue: Venue}) {
   );
 }
 
-const styles = StyleSheet.create({
-  cover: {overflow: 'hidden', marginBottom: -TEXT_OVERLAP},
+const useStyles = createThemedStyles(({colors}) => ({
+  framedCover: {
+    overflow: 'hidden',
+    marginHorizontal: spacing.md,
+    marginBottom: spacing.md,
+    borderRadius: radii.sheet,
+  },
+  fadedCover: {marginBottom: -TEXT_OVERLAP},
+  // One point taller than the cover, whose edge would show as a hairline.
+  fade: {position: 'absolute', top: 0, left: 0, right: 0, bottom: -1},
   text: {gap: 6, paddingHorizontal: spacing.screen},
   tags: {flexDirection: 'row', gap: spacing.sm},
   address: {flexDirection: 'row', alignItems: 'center', gap: 6},
   addressLine: {flexShrink: 1},
-});
+  // A tag's tint is translucent, and the cover must not show through it.
+  tagBackdrop: {borderRadius: radii.tag, backgroundColor: colors.background},
+}));

@@ -1,24 +1,27 @@
+import {LinearGradient} from 'expo-linear-gradient';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Animated, StyleSheet, View} from 'react-native';
 
-import {EmptyState, ErrorState, IconButton, Screen} from '../../components';
+import {EmptyState, ErrorState, Screen} from '../../components';
 import {useCurrentTime} from '../../features/discover/useCurrentTime';
 import {useVenue} from '../../features/venue/useVenue';
 import type {RootStackScreenProps} from '../../navigation/types';
-import {spacing} from '../../theme';
+import {spacing, useTheme, withAlpha} from '../../theme';
 import {CheckInFooter} from './CheckInFooter';
 import {ModeCard} from './ModeCard';
 import {VenueHero} from './VenueHero';
 import {VenueSchedule} from './VenueSchedule';
 import {VenueSkeleton} from './VenueSkeleton';
+import {VenueTopBar} from './VenueTopBar';
 
 export function VenueScreen({
   navigation,
   route,
 }: RootStackScreenProps<'Venue'>) {
   const {t} = useTranslation();
-  const insets = useSafeAreaInsets();
+  const {colors} = useTheme();
+  const [scrollOffset] = useState(() => new Animated.Value(0));
   const nowMs = useCurrentTime();
   const {venue, detail, isNotFound, isOffline, error, retry} = useVenue(
     route.params.venueId,
@@ -28,7 +31,12 @@ export function VenueScreen({
   function renderContent() {
     if (venue) {
       return (
-        <ScrollView>
+        <Animated.ScrollView
+          scrollEventThrottle={16}
+          onScroll={Animated.event(
+            [{nativeEvent: {contentOffset: {y: scrollOffset}}}],
+            {useNativeDriver: true},
+          )}>
           <VenueHero venue={venue} />
           <View style={styles.details}>
             <ModeCard mode={venue.mode} />
@@ -38,7 +46,7 @@ export function VenueScreen({
               nowMs={nowMs}
             />
           </View>
-        </ScrollView>
+        </Animated.ScrollView>
       );
     }
     if (isNotFound) {
@@ -78,21 +86,31 @@ export function VenueScreen({
         )
       }>
       {renderContent()}
-      <IconButton
-        icon="chevron-left"
-        accessibilityLabel={t('common.back')}
-        onPress={goBack}
-        style={[styles.backButton, {top: insets.top + spacing.sm}]}
+      <LinearGradient
+        colors={[withAlpha(colors.background, 0), colors.background]}
+        style={styles.footerFade}
+      />
+      <VenueTopBar
+        title={venue?.name}
+        scrollOffset={scrollOffset}
+        onBack={goBack}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  footerFade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
   details: {
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.lg,
   },
-  backButton: {position: 'absolute', start: spacing.screen},
 });

@@ -81,6 +81,15 @@ test('remembers a permission request across restarts', async () => {
   expect(await createNativeLocation().hasRequestedPermission()).toBe(true);
 });
 
+test('completes a permission request when storage is full', async () => {
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('full'));
+  const location = createNativeLocation();
+
+  await location.requestPermission();
+
+  expect(await location.hasRequestedPermission()).toBe(true);
+});
+
 if (Platform.OS === 'ios') {
   test.each([
     [1, 'denied'],

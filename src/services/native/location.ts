@@ -18,23 +18,18 @@ const PERMISSION_REQUESTED_KEY = 'jukepin.locationPermissionRequested';
 const PERMISSION_DENIED_CODE = 1;
 const POSITION_UNAVAILABLE_CODE = 2;
 
-async function hasRequestedPermission(): Promise<boolean> {
-  return (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) !== null;
-}
-
-async function requestPermission(): Promise<void> {
+async function showPermissionDialog(wasShownBefore: boolean): Promise<void> {
   if (Platform.OS === 'android') {
     await PermissionsAndroid.requestMultiple([
       PermissionsAndroid.PERMISSIONS.ACCESS_FINE_LOCATION,
       PermissionsAndroid.PERMISSIONS.ACCESS_COARSE_LOCATION,
     ]);
-  } else if (!(await hasRequestedPermission())) {
+  } else if (!wasShownBefore) {
     // The callbacks fire only when the status changes, so a second call hangs.
     await new Promise<void>(resolve =>
       Geolocation.requestAuthorization(resolve, () => resolve()),
     );
   }
-  await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
 }
 
 function toLocationFailure({code}: GeolocationError): LocationFailure {
@@ -95,5 +90,22 @@ export function createNativeLocation(): LocationService {
     // The Play Services provider ignores `timeout`.
     locationProvider: 'android',
   });
-  return {hasRequestedPermission, requestPermission, getPosition, openSettings};
+
+  // A storage failure costs one more explanation at the next start, not a check-in.
+  let isRequested = AsyncStorage.getItem(PERMISSION_REQUESTED_KEY).then(
+    value => value !== null,
+    () => false,
+  );
+  return {
+    hasRequestedPermission: () => isRequested,
+    async requestPermission() {
+      await showPermissionDialog(await isRequested);
+      isRequested = Promise.resolve(true);
+      await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true').catch(
+        () => {},
+      );
+    },
+    getPosition,
+    openSettings,
+  };
 }

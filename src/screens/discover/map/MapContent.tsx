@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
 import type {Venue} from '../../../api/types';
-import {IconButton, useReducedMotion} from '../../../components';
+import {Button, IconButton, useReducedMotion} from '../../../components';
 import type {Discover} from '../../../features/discover/useDiscover';
 import {useVenueMap} from '../../../features/discover/useVenueMap';
 import {CHECK_IN_RADIUS_M} from '../../../features/venue/proximity';
@@ -92,6 +92,18 @@ export function MapContent({
         />
       );
     }
+    const {nearestHiddenVenue} = map;
+    if (nearestHiddenVenue) {
+      return (
+        <Button
+          size="small"
+          icon="map-marker-radius"
+          label={t('discover.map.showNearest')}
+          onPress={() => map.focusVenue(nearestHiddenVenue)}
+          style={styles.nearestButton}
+        />
+      );
+    }
     return venues.length === 0 && !search.query ? renderVenuelessCard() : null;
   }
 
@@ -169,6 +181,7 @@ const styles = StyleSheet.create({
     marginEnd: spacing.lg,
     marginBottom: spacing.md,
   },
+  nearestButton: {alignSelf: 'center'},
   bottom: {
     flexShrink: 1,
     paddingHorizontal: spacing.md,

@@ -82,6 +82,24 @@ test.each([
   expect(getCurrentRoute()?.params).toEqual({venueId});
 });
 
+test('centers a pin that its card could cover', async () => {
+  const southernVenue = buildVenueAt('South Bar', -500);
+  await renderMap([southernVenue]);
+
+  await pressButton('South Bar, online');
+
+  expect(getMap().props.cameraTarget.center.lat).toBe(southernVenue.lat);
+});
+
+test('leads to the nearest venue when none is in view', async () => {
+  const nearVenue = buildVenueAt('Near Bar', 9_000, {online: false});
+  await renderMap([buildVenueAt('Far Bar', 20_000), nearVenue]);
+
+  await pressButton('Show the nearest venue');
+
+  expect(getMap().props.cameraTarget.center.lat).toBe(nearVenue.lat);
+});
+
 test('closes the card on a tap on the map', async () => {
   await renderMap([LOUNGE]);
   await pressButton('Harbour Lounge, online');
@@ -223,6 +241,16 @@ test('mounts the map again on a retry after a load error', async () => {
   fireEvent(getMap(), 'loadError');
 
   await pressButton('Try again');
+
+  expect(getMap()).toBeOnTheScreen();
+});
+
+test('mounts a failed map again when the connection returns', async () => {
+  const {services} = await renderMap([LOUNGE]);
+  act(() => services.connectivity.setOnline(false));
+  fireEvent(getMap(), 'loadError');
+
+  await act(async () => services.connectivity.setOnline(true));
 
   expect(getMap()).toBeOnTheScreen();
 });

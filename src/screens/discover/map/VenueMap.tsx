@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../../../components';
 import {useServices} from '../../../services/context';
+import {selectIsOffline} from '../../../store/deviceSlice';
+import {useAppSelector} from '../../../store/hooks';
 import {MapContent, type MapContentProps} from './MapContent';
 
 type Props = Omit<MapContentProps, 'MapView' | 'onLoadError'>;
@@ -12,6 +14,14 @@ export function VenueMap(props: Props) {
   const {t} = useTranslation();
   const {MapView} = useServices();
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
+
+  // A map that failed for lack of a connection loads again when it returns.
+  const isOffline = useAppSelector(selectIsOffline);
+  const [wasOffline, setWasOffline] = useState(isOffline);
+  if (isOffline !== wasOffline) {
+    setWasOffline(isOffline);
+    setHasLoadFailed(hasLoadFailed && isOffline);
+  }
 
   if (MapView && !hasLoadFailed) {
     return (
