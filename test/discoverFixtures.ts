@@ -67,7 +67,9 @@ export function getListedNames(): string[] {
 
 export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 export function typeInto(label: 'Search venues' | 'Search area', text: string) {
