@@ -1,5 +1,6 @@
 """`jukepin serve`: uvicorn with the options that the API depends on."""
 
+import logging
 from importlib import import_module
 from typing import Annotated, Any
 
@@ -14,6 +15,8 @@ UVICORN_OPTIONS: dict[str, Any] = {
     "timeout_graceful_shutdown": 15,
     # Longer than a load balancer's usual idle timeout of 60 s, so the balancer closes first.
     "timeout_keep_alive": 75,
+    # The supervisor kills a worker that is slower to start; the default of 5 s fails under load.
+    "timeout_worker_healthcheck": 60,
     # Clients send nothing on a socket, and compression doubles the memory of each connection.
     "ws_max_size": 1024,
     "ws_per_message_deflate": False,
@@ -29,4 +32,7 @@ def serve_api(
     # The import checks the settings and configures the supervisor's log. Without it, an invalid
     # setting would make every worker exit and be restarted without end.
     import_module("jukepin.main")
+    if workers > 1:
+        # The supervisor reports a dead worker at INFO. It serves no request, so it logs no URL.
+        logging.getLogger("uvicorn.error").setLevel(logging.INFO)
     uvicorn.run("jukepin.main:app", host=host, port=port, workers=workers, **UVICORN_OPTIONS)

@@ -1,16 +1,19 @@
-"""Every production command reports a configuration error in one line."""
+"""The production commands say why they cannot start, a configuration error in one line."""
 
+import asyncio
 import os
 import subprocess
 import sys
 from pathlib import Path
 
+import psutil
 import pytest
 from pydantic import ValidationError
 
 from jukepin.migration import ALEMBIC_INI_PATH
 from jukepin.settings import ConnectionSettings
 from tests.support.databases import format_database_url
+from tests.support.waiting import wait_until
 
 MIGRATE = ["alembic", "--config", ALEMBIC_INI_PATH, "upgrade", "head"]
 SERVE = ["jukepin", "serve", "--port", "0"]
@@ -19,18 +22,22 @@ LIST_VENUES = ["jukepin", "venues", "list"]
 
 
 @pytest.fixture
-def read_error_output(settings, tmp_path):
+def environment(settings):
+    return os.environ | {
+        "PATH": f"{Path(sys.executable).parent}{os.pathsep}{os.environ['PATH']}",
+        "DATABASE_URL": settings.database_url,
+        "REDIS_URL": settings.redis_url,
+        "REDIS_KEY_PREFIX": settings.redis_key_prefix,
+        "SESSION_SECRET": settings.session_secret.get_secret_value(),
+    }
+
+
+@pytest.fixture
+def read_error_output(environment, tmp_path):
     def run_failing_command(command, **variables):
-        defaults = {
-            "DATABASE_URL": settings.database_url,
-            "REDIS_URL": settings.redis_url,
-            "REDIS_KEY_PREFIX": settings.redis_key_prefix,
-            "SESSION_SECRET": settings.session_secret.get_secret_value(),
-        }
-        program, *arguments = command
         result = subprocess.run(
-            [Path(sys.executable).with_name(program), *arguments],
-            env=os.environ | defaults | variables,
+            command,
+            env=environment | variables,
             cwd=tmp_path,
             capture_output=True,
             text=True,
@@ -92,3 +99,25 @@ def test_accepts_a_database_url(database_url):
     settings = ConnectionSettings(database_url=database_url, redis_url="redis://127.0.0.1")
 
     assert settings.database_url == database_url
+
+
+async def test_the_supervisor_logs_a_worker_that_died(environment, tmp_path):
+    def list_workers():
+        children = psutil.Process(supervisor.pid).children()
+        return [child for child in children if "--multiprocessing-fork" in child.cmdline()]
+
+    log_path = tmp_path / "api.log"
+    with log_path.open("w") as log_file:
+        supervisor = await asyncio.create_subprocess_exec(
+            *SERVE, "--workers=2", env=environment, stderr=log_file
+        )
+    try:
+        await wait_until(list_workers)
+        worker = list_workers()[0]
+        worker.kill()
+        await wait_until(lambda: "died" in log_path.read_text())
+    finally:
+        supervisor.terminate()
+        await supervisor.wait()
+
+    assert f'"event": "Child process [{worker.pid}] died"' in log_path.read_text()
