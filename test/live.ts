@@ -61,21 +61,16 @@ export function buildPing(version: number, online = true): SocketEvent {
   return {type: 'ping', version, online, serverTime: SERVER_TIME};
 }
 
-/** Call it at the top level of a test file. */
-export function installFakeTimers() {
-  beforeEach(() => {
-    jest.useFakeTimers({now: SERVER_TIME_MS});
-  });
-  afterAll(() => {
-    jest.useRealTimers();
-  });
+/** Starts each test of the file at `SERVER_TIME`. Call it at the top level. */
+export function installServerClock() {
+  beforeEach(() => jest.setSystemTime(SERVER_TIME_MS));
 }
 
 export function listUpNextRows() {
   return screen.queryAllByTestId('up-next-row');
 }
 
-/** Needs `installFakeTimers`. With no argument it lets pending responses settle. */
+/** With no argument it lets pending responses settle. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
@@ -87,7 +82,7 @@ type LiveOptions = Omit<TestOptions, 'me'> & {
 };
 
 /**
- * Renders the app checked in and connected, on Live by default. Needs `installFakeTimers`.
+ * Renders the app checked in and connected, on Live by default. Needs `installServerClock`.
  * Assign to the fields of `server` to change what the API answers next.
  */
 export async function renderLive({

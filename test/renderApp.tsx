@@ -15,7 +15,7 @@ import {defaultRoutes} from './fakes/defaultRoutes';
 import {FakeApi, type Routes} from './fakes/FakeApi';
 import {createFakeServices, type FakeServices} from './fakes/services';
 
-export const TEST_TOKEN = 'token-1';
+const TEST_TOKEN = 'token-1';
 
 const TAB_NAMES = ['Discover', 'Live', 'Profile'];
 

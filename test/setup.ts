@@ -3,6 +3,7 @@ import '../src/i18n';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {configure} from '@testing-library/react-native';
+import {format} from 'node:util';
 import {AccessibilityInfo} from 'react-native';
 
 import {installFakeAppState} from './appState';
@@ -39,26 +40,29 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{uses24hourClock: false}],
 }));
 
-// React Navigation sets this component's state from a timer that no test can await.
-const printError = console.error;
-console.error = (...values: unknown[]) => {
-  const [format, componentName] = values;
-  if (!(
-    String(format).includes('not wrapped in act') &&
-    componentName === 'BottomTabView'
-  )) {
-    printError(...values);
-  }
-};
-
-// The default of one second is too short on a loaded machine.
+// In fake time, so that it does not depend on the machine's load.
 configure({asyncUtilTimeout: 10_000});
 
+const consoleMessages: string[] = [];
+
+function recordConsoleMessage(...values: unknown[]) {
+  consoleMessages.push(format(...values));
+}
+
 beforeEach(async () => {
+  // A real timer would fire outside `act` whenever a test runs slowly.
+  jest.useFakeTimers();
+  jest.spyOn(console, 'error').mockImplementation(recordConsoleMessage);
+  jest.spyOn(console, 'warn').mockImplementation(recordConsoleMessage);
   installFakeAppState();
   // Stops the looping animations, which would keep timers running.
   jest
     .spyOn(AccessibilityInfo, 'isReduceMotionEnabled')
     .mockResolvedValue(true);
   await AsyncStorage.clear();
+});
+
+// A test that expects an error or a warning replaces the console method's implementation.
+afterEach(() => {
+  expect(consoleMessages.splice(0)).toEqual([]);
 });

@@ -16,7 +16,6 @@ function findLayoutHandler(text: string) {
 }
 
 // FlashList finishes its first layout on a timer, which these tests do not run.
-jest.useFakeTimers();
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -16,6 +16,8 @@ async function createStoreWithProfile() {
 }
 
 async function loadStateFromStorage() {
+  // The store notifies its subscribers of query actions in a microtask.
+  jest.runAllTicks();
   const {store} = await createTestStore({isSignedIn: false});
   return store.getState();
 }

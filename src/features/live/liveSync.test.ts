@@ -9,7 +9,7 @@ import {
   buildQueueEvent,
   buildUpNextItem,
   renderLive,
-  installFakeTimers,
+  installServerClock,
 } from '../../../test/live';
 import type {LiveSnapshot} from '../../api/types';
 import type {AppStore} from '../../store';
@@ -20,7 +20,7 @@ import {selectIsStale, selectSnapshot} from './selectors';
 const LIVE_ROUTE = 'GET /venues/:id/live';
 const MAX_FIRST_BACKOFF_MS = 1000;
 
-installFakeTimers();
+installServerClock();
 
 function getQueueIds(store: AppStore) {
   return selectSnapshot(store.getState())?.queue.map(item => item.id);

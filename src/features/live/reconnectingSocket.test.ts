@@ -9,13 +9,11 @@ const PING = {
 } as const;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.spyOn(Math, 'random').mockReturnValue(0);
 });
 
 afterEach(() => {
   jest.mocked(Math.random).mockRestore();
-  jest.useRealTimers();
 });
 
 function openSocket() {

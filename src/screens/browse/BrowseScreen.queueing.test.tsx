@@ -12,8 +12,6 @@ import {
   saltwater,
 } from '../../../test/renderBrowse';
 
-jest.useFakeTimers();
-
 describe('at a free venue', () => {
   test('disables Queue while an own request is pending', async () => {
     await renderBrowse({live: OWN_REQUEST_PENDING});

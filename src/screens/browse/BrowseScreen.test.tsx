@@ -14,8 +14,6 @@ import {
   saltwater,
 } from '../../../test/renderBrowse';
 
-jest.useFakeTimers();
-
 const TRACKS_ROUTE = 'GET /venues/:id/tracks';
 const LATE_DISCO = {id: 'playlist-2', name: 'Late Disco', endsAt: null};
 

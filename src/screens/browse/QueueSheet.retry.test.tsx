@@ -9,8 +9,6 @@ import {
 } from '../../../test/fakes/FakeApi';
 import {pressButton, renderBrowse} from '../../../test/renderBrowse';
 
-jest.useFakeTimers();
-
 /** Leaves the sheet on a failed request for Saltwater. Later requests are accepted. */
 async function failRequest(failure: () => unknown = timeoutFailure) {
   const context = await renderBrowse({

@@ -13,8 +13,6 @@ import {
   saltwater,
 } from '../../../test/renderBrowse';
 
-jest.useFakeTimers();
-
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(),

@@ -2,8 +2,6 @@ import {screen, waitFor} from '@testing-library/react-native';
 
 import {pressButton, renderQueueSheet} from '../../../test/renderBrowse';
 
-jest.useFakeTimers();
-
 describe('a change while the sheet is open', () => {
   test('to paid withdraws Confirm until the price is reviewed', async () => {
     const {changeVenue} = await renderQueueSheet({creditBalance: 5});

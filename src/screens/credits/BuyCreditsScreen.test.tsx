@@ -21,12 +21,9 @@ let billing: FakeBilling;
 let server: FakePurchaseServer;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   billing = new FakeBilling();
   server = new FakePurchaseServer();
 });
-
-afterEach(() => jest.useRealTimers());
 
 function renderBuyCredits(options: TestOptions = {}) {
   return renderApp({

@@ -54,6 +54,7 @@ export function AnnouncementBanner({announcement, onDismiss}: Props) {
     offlineRejections,
   );
   const swipeUp = Gesture.Fling()
+    .withTestId('announcement-swipe')
     .direction(Directions.UP)
     .runOnJS(true)
     .onStart(onDismiss);

@@ -1,5 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
+import {State} from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 
 import {setAppState} from '../../../test/appState';
 import {buildRequestRecord} from '../../../test/builders';
@@ -8,7 +13,7 @@ import {
   buildMeAfterCheckIn,
   buildQueueEvent,
   buildUpNextItem,
-  installFakeTimers,
+  installServerClock,
   listUpNextRows,
   rejectRequest,
   renderLive,
@@ -25,7 +30,7 @@ const [first, second] = ['Tidal', 'Saltwater'].map(title =>
   }),
 ) as [RequestRecord, RequestRecord];
 
-installFakeTimers();
+installServerClock();
 
 async function renderProfile(requests: RequestRecord[]) {
   const context = await renderLive({route: 'Profile', requests});
@@ -156,6 +161,21 @@ test('is dismissed by its button', async () => {
   await updateRequest({...first, status: 'playing'});
 
   fireEvent.press(screen.getByRole('button', {name: 'Dismiss'}));
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('is dismissed by a swipe', async () => {
+  const {updateRequest} = await renderProfile([first]);
+  await updateRequest({...first, status: 'playing'});
+
+  act(() =>
+    fireGestureHandler(getByGestureTestId('announcement-swipe'), [
+      {state: State.BEGAN},
+      {state: State.ACTIVE},
+      {state: State.END},
+    ]),
+  );
 
   expect(screen.queryByRole('alert')).toBeNull();
 });

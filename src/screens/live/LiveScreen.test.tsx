@@ -9,7 +9,7 @@ import {
   buildPing,
   buildQueueEvent,
   buildUpNextItem,
-  installFakeTimers,
+  installServerClock,
   listUpNextRows,
   renderLive,
   SERVER_TIME_MS,
@@ -19,7 +19,7 @@ import {requestAccepted} from '../../features/live/liveActions';
 
 const LIVE_ROUTE = 'GET /venues/:id/live';
 
-installFakeTimers();
+installServerClock();
 
 function getProgressBar() {
   return screen.getByRole('progressbar', {name: 'Track progress'});

@@ -4,14 +4,14 @@ import {
   advanceTime,
   buildNowPlaying,
   buildUpNextItem,
-  installFakeTimers,
+  installServerClock,
   renderLive,
 } from '../../../test/live';
 import {getCurrentRoute} from '../../../test/renderApp';
 
 const nowPlaying = buildNowPlaying('Tidal', 80, {durationSec: 200});
 
-installFakeTimers();
+installServerClock();
 
 function queryMiniPlayer() {
   return screen.queryByHintText('Opens the live queue');

@@ -12,7 +12,7 @@ import {
   buildMeAfterCheckIn,
   buildPing,
   buildUpNextItem,
-  installFakeTimers,
+  installServerClock,
   rejectRequest,
   renderLive,
 } from '../../../test/live';
@@ -20,7 +20,7 @@ import {getCurrentRoute} from '../../../test/renderApp';
 
 const CHECK_OUT_ROUTE = 'DELETE /checkins/current';
 
-installFakeTimers();
+installServerClock();
 
 /** The sheet's button comes after the header's, which has the same name. */
 async function pressButton(name: string) {

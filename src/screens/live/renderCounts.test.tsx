@@ -7,7 +7,7 @@ import {
   buildPing,
   buildQueueEvent,
   buildUpNextItem,
-  installFakeTimers,
+  installServerClock,
   listUpNextRows,
   renderLive,
 } from '../../../test/live';
@@ -22,7 +22,7 @@ jest.mock('../../components/TrackRow', () => {
   return {...actual, TrackRow: jest.fn(actual.TrackRow)};
 });
 
-installFakeTimers();
+installServerClock();
 
 async function renderQueue(titles: string[]) {
   const context = await renderLive({

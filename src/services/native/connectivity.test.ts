@@ -15,11 +15,8 @@ const sendProbe = jest.spyOn(axios, 'head');
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.useFakeTimers();
   sendProbe.mockReset().mockResolvedValue({status: 204});
 });
-
-afterEach(jest.useRealTimers);
 
 function subscribeToConnectivity() {
   const listener = jest.fn();
