@@ -28,6 +28,8 @@ export const baseApi = createApi({
   reducerPath: 'api',
   baseQuery,
   tagTypes: TAG_TYPES,
+  // The default holds every invalidation until no request at all is running.
+  invalidationBehavior: 'immediately',
   refetchOnFocus: true,
   refetchOnReconnect: true,
   extractRehydrationInfo: action =>

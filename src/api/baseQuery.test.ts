@@ -1,7 +1,10 @@
+import {act} from '@testing-library/react-native';
+
 import {buildMe} from '../../test/builders';
 import {
   errorResponse,
   networkFailure,
+  pendingResponse,
   rawResponse,
   type RouteHandler,
   timeoutFailure,
@@ -122,4 +125,25 @@ describe('when another patron signs in during a request', () => {
 
     expect(selectToken(store.getState())).toBe('token-2');
   });
+});
+
+test('refetches an invalidated query while an unrelated request is unanswered', async () => {
+  const {api, store} = await requestMe(buildMe());
+  api.on('GET /me/purchases', pendingResponse);
+  store.dispatch(profileApi.endpoints.getPurchases.initiate());
+
+  await act(async () => store.dispatch(profileApi.util.invalidateTags(['Me'])));
+
+  expect(api.getRequests('GET /me')).toHaveLength(2);
+});
+
+test('refetches a query that was invalidated while its request was running', async () => {
+  const {api, store} = await requestMe(buildMe());
+
+  await act(async () => {
+    store.dispatch(profileApi.util.invalidateTags(['Me']));
+    store.dispatch(profileApi.util.invalidateTags(['Me']));
+  });
+
+  expect(api.getRequests('GET /me')).toHaveLength(3);
 });

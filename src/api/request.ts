@@ -7,7 +7,7 @@ import {
   createUnexpectedResponseError,
 } from './errors';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 export type ApiRequest = {
   url: string;

@@ -20,7 +20,6 @@ export type SocketEvent = Schemas['SocketEvent'];
 export type TokenResponse = Schemas['TokenResponse'];
 export type Track = Schemas['Track'];
 export type TrackPage = Schemas['TrackPage'];
-export type UpcomingSlot = Schemas['UpcomingSlot'];
 export type UpNextItem = Schemas['UpNextItem'];
 export type Venue = Schemas['Venue'];
 export type VenueDetail = Schemas['VenueDetail'];

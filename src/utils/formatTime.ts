@@ -34,7 +34,7 @@ export function formatClockTime(time: Instant, timeZone?: string): string {
 }
 
 /** `Sat 6 pm`. */
-export function formatWeekdayTime(time: Instant, timeZone?: string): string {
+function formatWeekdayTime(time: Instant, timeZone?: string): string {
   return i18n.t('format.weekdayAndTime', {
     weekday: formatDate(time, {weekday: 'short', timeZone}),
     time: formatClockTime(time, timeZone),

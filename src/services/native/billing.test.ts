@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 
 import type {NativeTransaction} from '../../../modules/store-billing';
+import type {Billing} from '../billing';
 import {createNativeBilling} from './billing';
 
 const PAID: NativeTransaction = {
@@ -121,4 +122,24 @@ test('unsubscribing removes the native listener', () => {
   billing.subscribe(jest.fn())();
 
   expect(subscription.remove).toHaveBeenCalledTimes(1);
+});
+
+describe('when the store never answers', () => {
+  test.each([
+    ['listPacks', (billing: Billing) => billing.listPacks(['credits_5'])],
+    ['restore', (billing: Billing) => billing.restore()],
+    ['finish', (billing: Billing) => billing.finish(TRANSACTION)],
+  ])('%s rejects after 10 s', async (_name, callStore) => {
+    const {billing, nativeModule} = setUpBilling();
+    nativeModule.getProducts.mockReturnValue(new Promise(() => {}));
+    nativeModule.getUnfinishedTransactions.mockReturnValue(
+      new Promise(() => {}),
+    );
+    nativeModule.finishTransaction.mockReturnValue(new Promise(() => {}));
+
+    const result = callStore(billing);
+    jest.advanceTimersByTime(10_000);
+
+    await expect(result).rejects.toThrow('within 10000 ms');
+  });
 });

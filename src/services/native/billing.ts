@@ -7,12 +7,19 @@ import {
 } from '../../../modules/store-billing';
 import type {Billing, PurchaseResult, StoreTransaction} from '../billing';
 
+/** Applies to every call but `purchase`, which waits for the patron. */
+const STORE_TIMEOUT_MS = 10_000;
+
 export function createNativeBilling(
   nativeModule: StoreBillingModule = getStoreBillingModule(),
 ): Billing {
+  function listTransactions(): Promise<NativeTransaction[]> {
+    return applyTimeout(nativeModule.getUnfinishedTransactions());
+  }
+
   /** Google Play refuses to sell a pack again until its last purchase is consumed. */
   async function resumePurchase(packId: string): Promise<PurchaseResult> {
-    const transactions = await nativeModule.getUnfinishedTransactions();
+    const transactions = await listTransactions();
     const transaction = transactions.find(item => item.productId === packId);
     if (!transaction) {
       throw new Error(`${packId} is owned but has no unfinished transaction.`);
@@ -24,7 +31,7 @@ export function createNativeBilling(
     provider: Platform.OS === 'ios' ? 'app_store' : 'play_store',
 
     async listPacks(packIds) {
-      const products = await nativeModule.getProducts(packIds);
+      const products = await applyTimeout(nativeModule.getProducts(packIds));
       return products.map(({id, ...price}) => ({packId: id, ...price}));
     },
 
@@ -41,13 +48,14 @@ export function createNativeBilling(
     },
 
     async restore() {
-      const transactions = await nativeModule.getUnfinishedTransactions();
+      const transactions = await listTransactions();
       return transactions
         .filter(transaction => !transaction.isPending)
         .map(convertToStoreTransaction);
     },
 
-    finish: transaction => nativeModule.finishTransaction(transaction.id),
+    finish: transaction =>
+      applyTimeout(nativeModule.finishTransaction(transaction.id)),
 
     subscribe(listener) {
       const subscription = nativeModule.addListener(
@@ -57,6 +65,15 @@ export function createNativeBilling(
       return () => subscription.remove();
     },
   };
+}
+
+function applyTimeout<Result>(storeCall: Promise<Result>): Promise<Result> {
+  let timer: ReturnType<typeof setTimeout>;
+  const timeout = new Promise<never>((_resolve, reject) => {
+    const message = `The store did not answer within ${STORE_TIMEOUT_MS} ms.`;
+    timer = setTimeout(() => reject(new Error(message)), STORE_TIMEOUT_MS);
+  });
+  return Promise.race([storeCall, timeout]).finally(() => clearTimeout(timer));
 }
 
 function convertToPurchaseResult(
