@@ -14,7 +14,7 @@ import {IconButton} from './IconButton';
 import {Text} from './Text';
 import {type Action, TextLink} from './TextLink';
 
-export type BannerTone = 'info' | 'success' | 'warning' | 'danger';
+type BannerTone = 'info' | 'success' | 'warning' | 'danger';
 
 export type BannerProps = {
   tone: BannerTone;

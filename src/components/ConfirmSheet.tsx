@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {getToneTint, radii, spacing, toneColorNames, useTheme} from '../theme';
-import {Banner} from './Banner';
+import {AnnouncedBanner} from './AnnouncedBanner';
 import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Sheet} from './Sheet';
@@ -80,7 +80,9 @@ export function ConfirmSheet({
         </Text>
       </View>
       {children}
-      {errorMessage ? <Banner tone="danger" title={errorMessage} /> : null}
+      {errorMessage ? (
+        <AnnouncedBanner tone="danger" title={errorMessage} />
+      ) : null}
     </Sheet>
   );
 }

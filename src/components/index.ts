@@ -1,5 +1,6 @@
+export {AnnouncedBanner} from './AnnouncedBanner';
 export {Artwork, getTrackColor} from './Artwork';
-export {Banner, type BannerProps, type BannerTone} from './Banner';
+export {Banner, type BannerProps} from './Banner';
 export {Button, type ButtonVariant} from './Button';
 export {Card, Divider} from './Card';
 export {Chip} from './Chip';

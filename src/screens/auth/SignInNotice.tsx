@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {Banner} from '../../components';
+import {AnnouncedBanner} from '../../components';
 import type {SignInState} from '../../features/auth/signInSlice';
 import {getErrorMessage} from '../../i18n';
 
@@ -12,7 +12,7 @@ export function SignInNotice({signIn, isOffline, onRetry}: Props) {
 
   if (isOffline) {
     return (
-      <Banner
+      <AnnouncedBanner
         tone="warning"
         icon="cloud-off-outline"
         title={t('common.offlineTitle')}
@@ -22,7 +22,7 @@ export function SignInNotice({signIn, isOffline, onRetry}: Props) {
   }
   if (signIn.status === 'failed') {
     return (
-      <Banner
+      <AnnouncedBanner
         tone="danger"
         title={t('auth.failedTitle')}
         message={
@@ -34,7 +34,7 @@ export function SignInNotice({signIn, isOffline, onRetry}: Props) {
   }
   if (signIn.status === 'cancelled') {
     return (
-      <Banner
+      <AnnouncedBanner
         tone="info"
         title={t('auth.cancelledTitle')}
         message={t('auth.cancelledMessage')}
@@ -43,7 +43,7 @@ export function SignInNotice({signIn, isOffline, onRetry}: Props) {
   }
   if (signIn.status === 'signed_out' && signIn.reason === 'expired') {
     return (
-      <Banner
+      <AnnouncedBanner
         tone="warning"
         icon="lock-clock"
         title={t('auth.expiredTitle')}
@@ -53,7 +53,7 @@ export function SignInNotice({signIn, isOffline, onRetry}: Props) {
   }
   if (signIn.status === 'signed_out' && signIn.reason === 'deleted') {
     return (
-      <Banner
+      <AnnouncedBanner
         tone="success"
         title={t('auth.deletedTitle')}
         message={t('auth.deletedMessage')}

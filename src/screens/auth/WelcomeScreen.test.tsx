@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createHash} from 'node:crypto';
+import {AccessibilityInfo} from 'react-native';
 
 import {errorResponse, pendingResponse} from '../../../test/fakes/FakeApi';
 import {FakeAuthBrowser} from '../../../test/fakes/FakeAuthBrowser';
@@ -162,4 +163,14 @@ test('returns to Welcome with an explanation when the token is refused', async (
   await renderApp({routes: {'GET /me': errorResponse(401, 'invalid_token')}});
 
   expect(await screen.findByText('Your session expired')).toBeOnTheScreen();
+});
+
+test('speaks the explanation, since an alert role alone is silent on a phone', async () => {
+  await renderApp({routes: {'GET /me': errorResponse(401, 'invalid_token')}});
+
+  await screen.findByText('Your session expired');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining('Your session expired'),
+  );
 });

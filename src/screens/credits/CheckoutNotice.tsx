@@ -1,8 +1,7 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {announce, Banner, type BannerProps} from '../../components';
+import {AnnouncedBanner, type BannerProps} from '../../components';
 import type {Checkout} from '../../features/credits/useCheckout';
 import {spacing} from '../../theme';
 
@@ -36,6 +35,7 @@ export function CheckoutNotice(props: Props) {
         tone="danger"
         title={t('credits.refusals.title')}
         message={t(`credits.refusals.${checkout.code}`)}
+        style={styles.banner}
       />
     );
   }
@@ -47,6 +47,7 @@ export function CheckoutNotice(props: Props) {
         {...APPEARANCES[name]}
         title={t(`credits.notices.${name}.title`)}
         message={t(`credits.notices.${name}.message`)}
+        style={styles.banner}
       />
     )
   );
@@ -64,13 +65,6 @@ function findNoticeName({
     return status as NoticeName;
   }
   return isStoreUnavailable ? 'storeUnavailable' : null;
-}
-
-function AnnouncedBanner(props: BannerProps) {
-  const {title, message} = props;
-  useEffect(() => announce(`${title}. ${message}`), [title, message]);
-
-  return <Banner {...props} style={styles.banner} />;
 }
 
 const styles = StyleSheet.create({

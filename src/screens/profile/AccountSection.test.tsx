@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {
   buildCheckIn,
@@ -225,6 +226,18 @@ describe('Delete account', () => {
     await pressButton('Delete my account');
 
     expect(screen.getByText('Your session expired')).toBeOnTheScreen();
+  });
+
+  test('speaks a failure', async () => {
+    await openSheet('Delete account', {
+      routes: {'DELETE /me': timeoutFailure()},
+    });
+
+    await pressButton('Delete my account');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining('took too long'),
+    );
   });
 
   test('shows a failure and allows another try', async () => {

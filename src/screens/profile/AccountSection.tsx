@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {expo as appConfig} from '../../../app.json';
 import type {Me} from '../../api/types';
 import {
-  Banner,
+  AnnouncedBanner,
   Card,
   Divider,
   Icon,
@@ -37,7 +37,7 @@ export function AccountSection({me}: {me: Me | undefined}) {
   return (
     <View style={styles.section}>
       {hasPrivacyError && (
-        <Banner tone="danger" title={t('profile.privacyFailed')} />
+        <AnnouncedBanner tone="danger" title={t('profile.privacyFailed')} />
       )}
       <Card style={styles.card}>
         <ActionRow

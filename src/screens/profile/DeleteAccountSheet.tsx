@@ -1,6 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
-import {Banner, ConfirmSheet, CREDIT_ICON} from '../../components';
+import {
+  AnnouncedBanner,
+  Banner,
+  ConfirmSheet,
+  CREDIT_ICON,
+} from '../../components';
 import {useAccountDeletion} from '../../features/profile/useAccountDeletion';
 import {getErrorMessage} from '../../i18n';
 
@@ -50,10 +55,13 @@ export function DeleteAccountSheet({visible, creditBalance, onDismiss}: Props) {
         />
       )}
       {deletion.status === 'balance_changed' && (
-        <Banner tone="info" title={t('profile.deletion.purchaseCredited')} />
+        <AnnouncedBanner
+          tone="info"
+          title={t('profile.deletion.purchaseCredited')}
+        />
       )}
       {isPurchaseUndelivered && (
-        <Banner
+        <AnnouncedBanner
           tone="danger"
           title={t('profile.deletion.undeliveredTitle')}
           message={t('profile.deletion.undeliveredMessage')}
