@@ -10,8 +10,16 @@ from sqlalchemy.orm import DeclarativeBase
 
 from jukepin.settings import ConnectionSettings
 
-CONNECT_TIMEOUT_SEC = 2
 POOL_TIMEOUT_SEC = 5
+CONNECT_ARGUMENTS = {
+    "connect_timeout": 2,
+    # The timeout releases the locks of an API host that has vanished during a transaction.
+    "options": "-c timezone=UTC -c idle_in_transaction_session_timeout=10s",
+    # Without these, a query to a database host that has vanished waits for minutes.
+    "keepalives_idle": 5,
+    "keepalives_interval": 1,
+    "tcp_user_timeout": 8_000,
+}
 
 
 class Base(DeclarativeBase):
@@ -46,7 +54,7 @@ def create_engine(settings: ConnectionSettings) -> AsyncEngine:
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SEC,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SEC, "options": "-c timezone=UTC"},
+        connect_args=CONNECT_ARGUMENTS,
         # Parameters hold e-mail addresses, receipts and coordinates, which must not reach logs.
         hide_parameters=True,
     )

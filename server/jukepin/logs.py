@@ -27,6 +27,7 @@ def configure_logging(level: str) -> None:
         )
     )
     logging.basicConfig(handlers=[handler], level=level, force=True)
+    logging.captureWarnings(True)
     # At INFO, these libraries log URLs, which hold coordinates, codes and purchase tokens.
     for name in ("uvicorn.access", "uvicorn.error", "httpx", "urllib3"):
         logging.getLogger(name).setLevel(logging.WARNING)

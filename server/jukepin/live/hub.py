@@ -2,7 +2,7 @@
 
 import asyncio
 from collections import defaultdict
-from collections.abc import AsyncIterator, Collection, Iterator
+from collections.abc import AsyncIterator, Awaitable, Callable, Collection, Iterator
 from contextlib import asynccontextmanager, contextmanager
 
 import structlog
@@ -17,7 +17,7 @@ from jukepin.resources import Resources
 
 CONCURRENT_HANDSHAKE_LIMIT = 2
 REDIS_POLL_TIMEOUT_SEC = 10
-REDIS_RECONNECT_DELAY_SEC = 1
+RESTART_DELAY_SEC = 1
 
 logger = structlog.get_logger()
 
@@ -52,6 +52,12 @@ class EventHub:
                 for subscriber in subscribers:
                     subscriber.push_payload(payload)
 
+    def _dispatch_batch(self, batch_json: bytes) -> None:
+        try:
+            self.dispatch_messages(from_json(batch_json))
+        except (TypeError, ValueError):
+            logger.exception("event_batch_malformed")
+
     def _request_recheck(self, subscribers: Collection[Subscriber]) -> None:
         if subscribers:
             self._recheck_subscribers.update(subscribers)
@@ -65,10 +71,10 @@ class EventHub:
                     await pubsub.subscribe(format_channel_name(self.resources.settings))
                     while True:
                         if message := await pubsub.get_message(timeout=REDIS_POLL_TIMEOUT_SEC):
-                            self.dispatch_messages(from_json(message["data"]))
+                            self._dispatch_batch(message["data"])
             except RedisError as error:
                 logger.warning("event_subscription_failed", error=str(error))
-                await asyncio.sleep(REDIS_RECONNECT_DELAY_SEC)
+                await asyncio.sleep(RESTART_DELAY_SEC)
 
     async def schedule_pings(self) -> None:
         while True:
@@ -88,11 +94,21 @@ class EventHub:
                 logger.warning("socket_ping_failed", error=str(error))
 
 
+async def supervise_loop(run_loop: Callable[[], Awaitable[None]]) -> None:
+    """Restart `run_loop` after any exception; nothing else awaits it before shutdown."""
+    while True:
+        try:
+            await run_loop()
+        except Exception:
+            logger.exception("event_hub_loop_failed", loop=run_loop.__name__)
+            await asyncio.sleep(RESTART_DELAY_SEC)
+
+
 @asynccontextmanager
 async def run_event_hub(resources: Resources) -> AsyncIterator[EventHub]:
     hub = EventHub(resources)
     loops = (hub.forward_events, hub.schedule_pings, hub.send_pings)
-    tasks = [asyncio.create_task(run_loop()) for run_loop in loops]
+    tasks = [asyncio.create_task(supervise_loop(run_loop)) for run_loop in loops]
     try:
         yield hub
     finally:

@@ -1,15 +1,23 @@
 from typing import Annotated, Literal
 
-from pydantic import StringConstraints
+from babel.numbers import is_currency
+from pydantic import AfterValidator, StringConstraints
 
 from jukepin.events import VenueEvent
 from jukepin.geo import Latitude, Longitude
 from jukepin.schemas import ApiModel
 from jukepin.venues.models import VenueMode
 
+
+def validate_currency(code: str) -> str:
+    if not is_currency(code):
+        raise ValueError("must be an ISO 4217 code, such as GBP")
+    return code
+
+
 Label = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200)]
 CurrencyCode = Annotated[
-    str, StringConstraints(strip_whitespace=True, to_upper=True, pattern=r"^[A-Za-z]{3}$")
+    str, StringConstraints(strip_whitespace=True, to_upper=True), AfterValidator(validate_currency)
 ]
 
 

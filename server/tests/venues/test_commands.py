@@ -61,6 +61,12 @@ async def test_names_an_invalid_option(run_cli, player):
     assert result.stderr == "lat: Input should be less than or equal to 90\n"
 
 
+async def test_refuses_a_misspelled_currency(run_cli, player):
+    result = await run_cli("update", player.venue_id, "--currency", "GPB")
+
+    assert result.stderr.endswith("must be an ISO 4217 code, such as GBP\n")
+
+
 async def test_reports_an_unknown_venue(run_cli):
     assert (await run_cli("rotate-key", str(uuid4()))).stderr == "The venue does not exist\n"
 
