@@ -3,7 +3,7 @@
 from math import ceil
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Exists, and_, case, exists, func, select, update
+from sqlalchemy import ColumnElement, Exists, and_, bindparam, case, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jukepin.checkins import schemas
@@ -20,24 +20,46 @@ from jukepin.venues.service import is_venue_online, lock_venue
 
 CHECK_IN_RADIUS_M = 300
 
+# The clock is read at each execution.
+IS_EXPIRED = CheckIn.created_at <= bindparam(
+    "expiry_cutoff", callable_=lambda: get_now() - CHECK_IN_LIFETIME
+)
+# Neither ended nor expired, whether or not the expiry job has run.
+IS_CURRENT = and_(CheckIn.ended_at.is_(None), ~IS_EXPIRED)
+IS_CHECKED_IN = exists().where(
+    CheckIn.patron_id == bindparam("patron_id"),
+    CheckIn.venue_id == bindparam("venue_id"),
+    IS_CURRENT,
+)
 
-def build_expired_condition() -> ColumnElement[bool]:
-    return CheckIn.created_at <= get_now() - CHECK_IN_LIFETIME
-
-
-def build_current_condition() -> ColumnElement[bool]:
-    """Match check-ins that have neither ended nor expired, whether or not the job has run."""
-    return and_(CheckIn.ended_at.is_(None), ~build_expired_condition())
+SELECT_IS_CHECKED_IN = select(IS_CHECKED_IN)
+SELECT_LATEST_CHECK_INS = (
+    select(CheckIn, Venue.name)
+    .join(Venue)
+    .where(CheckIn.patron_id == bindparam("patron_id"))
+    .order_by(CheckIn.created_at.desc())
+    .limit(2)
+)
+END_OPEN_CHECK_INS = (
+    update(CheckIn)
+    .where(CheckIn.ended_at.is_(None))
+    .values(
+        ended_at=func.least(
+            CheckIn.created_at + CHECK_IN_LIFETIME, bindparam("now", callable_=get_now)
+        ),
+        end_reason=case((IS_EXPIRED, EndReason.EXPIRED.value), else_=bindparam("reason")),
+    )
+    .execution_options(synchronize_session=False)
+)
 
 
 def build_check_in_exists(patron_id: UUID, venue_id: UUID) -> Exists:
-    return exists().where(
-        CheckIn.patron_id == patron_id, CheckIn.venue_id == venue_id, build_current_condition()
-    )
+    return exists().where(CheckIn.patron_id == patron_id, CheckIn.venue_id == venue_id, IS_CURRENT)
 
 
 async def require_check_in(session: AsyncSession, patron_id: UUID, venue_id: UUID) -> None:
-    if not await session.scalar(select(build_check_in_exists(patron_id, venue_id))):
+    parameters = {"patron_id": patron_id, "venue_id": venue_id}
+    if not await session.scalar(SELECT_IS_CHECKED_IN, parameters):
         raise NotCheckedInError
 
 
@@ -63,17 +85,7 @@ async def end_open_check_ins(
     session: AsyncSession, condition: ColumnElement[bool], reason: EndReason
 ) -> None:
     """End the matching check-ins. One that has already expired ends as expired, at its expiry."""
-    await session.execute(
-        update(CheckIn)
-        .where(CheckIn.ended_at.is_(None), condition)
-        .values(
-            ended_at=func.least(CheckIn.created_at + CHECK_IN_LIFETIME, get_now()),
-            end_reason=case(
-                (build_expired_condition(), EndReason.EXPIRED.value), else_=reason.value
-            ),
-        )
-        .execution_options(synchronize_session=False)
-    )
+    await session.execute(END_OPEN_CHECK_INS.where(condition), {"reason": reason.value})
 
 
 async def end_current_check_in(session: AsyncSession, patron: Patron, reason: EndReason) -> None:
@@ -86,7 +98,7 @@ async def end_expired_check_ins(session: AsyncSession) -> None:
     # Rows that another transaction holds are skipped, so this takes no part in the lock order.
     expired_ids = (
         select(CheckIn.id)
-        .where(CheckIn.ended_at.is_(None), build_expired_condition())
+        .where(CheckIn.ended_at.is_(None), IS_EXPIRED)
         .with_for_update(key_share=True, skip_locked=True)
     )
     await end_open_check_ins(session, CheckIn.id.in_(expired_ids), EndReason.EXPIRED)
@@ -104,13 +116,7 @@ async def list_present_patron_ids(session: AsyncSession, venue_id: UUID) -> list
 
 async def get_check_in_state(session: AsyncSession, patron_id: UUID) -> schemas.CheckInState:
     """Return the patron's current check-in and the latest one that has ended."""
-    rows = await session.execute(
-        select(CheckIn, Venue.name)
-        .join(Venue)
-        .where(CheckIn.patron_id == patron_id)
-        .order_by(CheckIn.created_at.desc())
-        .limit(2)
-    )
+    rows = await session.execute(SELECT_LATEST_CHECK_INS, {"patron_id": patron_id})
     state = schemas.CheckInState()
     for check_in, venue_name in rows:
         if check_in.ended_at is None and check_in.expires_at > get_now():

@@ -21,7 +21,7 @@ from jukepin.geo import Coordinates, calculate_unit_chord, calculate_unit_vector
 from jukepin.schedules.service import get_next_open_at, list_upcoming_slots
 from jukepin.text import build_search_filter, parse_search_terms
 from jukepin.venues.models import UNIT_VECTOR_SQL, Venue
-from jukepin.venues.service import build_online_condition, get_venue, is_venue_online
+from jukepin.venues.service import IS_ONLINE, get_venue, is_venue_online
 
 MAX_VENUE_COUNT = 200
 
@@ -39,7 +39,7 @@ def select_venues(name_query: str) -> Select[*tuple[Any, ...]]:
         Venue.last_heartbeat_at,
         Venue.time_zone,
         Venue.weekly_slots,
-        build_online_condition().label("online"),
+        IS_ONLINE.label("online"),
     ).where(build_search_filter(Venue.search_name, name_query))
 
 
@@ -64,7 +64,7 @@ async def list_venues_by_distance(
         query = query.where(venue_point.bool_op("<@")(enclosing_cube), chord <= max_chord)
 
     # One query for each group, because the index can only order by distance alone.
-    is_online = build_online_condition()
+    is_online = IS_ONLINE
     rows = list(await session.execute(query.where(is_online).limit(MAX_VENUE_COUNT)))
     if remaining_count := MAX_VENUE_COUNT - len(rows):
         offline_rows = await session.execute(query.where(~is_online).limit(remaining_count))

@@ -3,19 +3,30 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, literal, select
+from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute
 
 from jukepin.auth.models import AuthSession
 from jukepin.auth.sessions import PatronIdentity
 from jukepin.checkins.models import CheckIn
-from jukepin.checkins.service import build_current_condition
+from jukepin.checkins.service import IS_CURRENT
 from jukepin.clock import get_now
 from jukepin.live.schemas import PingEvent
 from jukepin.live.subscribers import CloseCode, Subscriber
 from jukepin.venues.models import Venue
-from jukepin.venues.service import build_online_condition
+from jukepin.venues.service import IS_ONLINE
+
+# One array; IN would bind thousands of parameters.
+ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
+
+SELECT_VENUE_STATES = select(Venue.id, Venue.player_key_hash, Venue.version, IS_ONLINE).where(
+    Venue.id == ANY_ID
+)
+SELECT_CHECKED_IN_VENUE_IDS = (
+    select(AuthSession.id, CheckIn.venue_id)
+    .outerjoin(CheckIn, and_(CheckIn.patron_id == AuthSession.patron_id, IS_CURRENT))
+    .where(AuthSession.id == ANY_ID, AuthSession.expires_at > bindparam("now", callable_=get_now))
+)
 
 
 async def ping_subscribers(session: AsyncSession, subscribers: Collection[Subscriber]) -> None:
@@ -24,11 +35,8 @@ async def ping_subscribers(session: AsyncSession, subscribers: Collection[Subscr
     session_ids = {item.session_id for item in identities if isinstance(item, PatronIdentity)}
     venue_ids_by_session = await read_checked_in_venue_ids(session, session_ids)
 
-    venue_rows = await session.execute(
-        select(Venue.id, Venue.player_key_hash, Venue.version, build_online_condition()).where(
-            match_ids(Venue.id, {subscriber.venue_id for subscriber in subscribers})
-        )
-    )
+    venue_ids = {subscriber.venue_id for subscriber in subscribers}
+    venue_rows = await session.execute(SELECT_VENUE_STATES, {"ids": list(venue_ids)})
     key_hashes, pings = {}, {}
     for venue_id, key_hash, version, online in venue_rows:
         key_hashes[venue_id] = key_hash
@@ -62,17 +70,5 @@ async def read_checked_in_venue_ids(
     session: AsyncSession, session_ids: set[UUID]
 ) -> dict[UUID, UUID | None]:
     """Map each valid session to the venue at which its patron is checked in, if any."""
-    is_current_check_in = and_(
-        CheckIn.patron_id == AuthSession.patron_id, build_current_condition()
-    )
-    rows = await session.execute(
-        select(AuthSession.id, CheckIn.venue_id)
-        .outerjoin(CheckIn, is_current_check_in)
-        .where(match_ids(AuthSession.id, session_ids), AuthSession.expires_at > get_now())
-    )
+    rows = await session.execute(SELECT_CHECKED_IN_VENUE_IDS, {"ids": list(session_ids)})
     return {row.id: row.venue_id for row in rows}
-
-
-def match_ids(column: InstrumentedAttribute[UUID], ids: set[UUID]) -> ColumnElement[bool]:
-    """Bind `ids` as one array; IN would bind thousands of parameters."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jukepin.clock import get_now
@@ -11,6 +11,19 @@ from jukepin.queue.models import IS_ACTIVE, QueueItem, QueueItemStatus
 from jukepin.queue.schemas import NowPlaying, UpNextItem
 from jukepin.schedules.service import get_active_playlist, get_schedule_state
 from jukepin.venues.service import get_venue, is_venue_online
+
+SELECT_ACTIVE_ITEMS = (
+    select(
+        QueueItem.id,
+        QueueItem.track,
+        QueueItem.source,
+        QueueItem.status,
+        QueueItem.started_at,
+        QueueItem.patron_id,
+    )
+    .where(QueueItem.venue_id == bindparam("venue_id"), IS_ACTIVE)
+    .order_by(QueueItem.position)
+)
 
 
 async def read_snapshot(
@@ -28,18 +41,7 @@ async def read_snapshot(
         queue=[],
         own_request_ids=[],
     )
-    rows = await session.execute(
-        select(
-            QueueItem.id,
-            QueueItem.track,
-            QueueItem.source,
-            QueueItem.status,
-            QueueItem.started_at,
-            QueueItem.patron_id,
-        )
-        .where(QueueItem.venue_id == venue_id, IS_ACTIVE)
-        .order_by(QueueItem.position)
-    )
+    rows = await session.execute(SELECT_ACTIVE_ITEMS, {"venue_id": venue_id})
     for item_id, track, source, status, started_at, owner_id in rows:
         if status == QueueItemStatus.PLAYING:
             snapshot.now_playing = NowPlaying(

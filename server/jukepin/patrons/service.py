@@ -3,18 +3,23 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jukepin.errors import UnauthorizedError
 from jukepin.patrons.models import Patron
 
+LOCK_PATRON = (
+    select(Patron)
+    .where(Patron.id == bindparam("patron_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
 
 async def lock_patron(session: AsyncSession, patron_id: UUID) -> Patron:
     """Lock the caller's row, which is missing if the account was deleted during the request."""
-    patron = await session.get(
-        Patron, patron_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    patron = await session.scalar(LOCK_PATRON, {"patron_id": patron_id})
     if patron is None:
         raise UnauthorizedError
     return patron

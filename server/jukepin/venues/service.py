@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jukepin.clock import get_now
@@ -14,6 +14,9 @@ from jukepin.venues.models import Venue, VenueMode
 from jukepin.venues.schemas import ModeChangedEvent
 
 HEARTBEAT_TIMEOUT_SEC = 120
+
+SELECT_VENUE = select(Venue).where(Venue.id == bindparam("venue_id"))
+LOCK_VENUE = SELECT_VENUE.with_for_update(key_share=True).execution_options(populate_existing=True)
 
 
 def get_heartbeat_cutoff() -> datetime:
@@ -28,13 +31,15 @@ def is_venue_online(venue: Venue) -> bool:
     )
 
 
-def build_online_condition() -> ColumnElement[bool]:
-    """Build the SQL form of `is_venue_online`."""
-    return and_(Venue.online, Venue.last_heartbeat_at >= get_heartbeat_cutoff())
+IS_ONLINE = and_(
+    Venue.online,
+    Venue.last_heartbeat_at >= bindparam("heartbeat_cutoff", callable_=get_heartbeat_cutoff),
+)
+"""The SQL form of `is_venue_online`. The clock is read at each execution."""
 
 
 async def get_venue(session: AsyncSession, venue_id: UUID) -> Venue:
-    venue = await session.get(Venue, venue_id)
+    venue = await session.scalar(SELECT_VENUE, {"venue_id": venue_id})
     if venue is None:
         raise VenueNotFoundError
     return venue
@@ -42,9 +47,7 @@ async def get_venue(session: AsyncSession, venue_id: UUID) -> Venue:
 
 async def lock_venue(session: AsyncSession, venue_id: UUID) -> Venue:
     """Take FOR NO KEY UPDATE, which does not block inserts that reference the venue."""
-    venue = await session.get(
-        Venue, venue_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    venue = await session.scalar(LOCK_VENUE, {"venue_id": venue_id})
     if venue is None:
         raise VenueNotFoundError
     return venue
