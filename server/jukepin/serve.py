@@ -17,6 +17,7 @@ UVICORN_OPTIONS: dict[str, Any] = {
     "timeout_keep_alive": 75,
     # The supervisor kills a worker that is slower to start; the default of 5 s fails under load.
     "timeout_worker_healthcheck": 60,
+    "ws": "jukepin.live.protocol:WriteTimeoutProtocol",
     # Clients send nothing on a socket, and compression doubles the memory of each connection.
     "ws_max_size": 1024,
     "ws_per_message_deflate": False,

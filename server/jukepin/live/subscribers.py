@@ -26,7 +26,8 @@ class Subscriber:
         self.identity = identity
         self.close_code: CloseCode | None = None
         self._payloads: deque[str] = deque()
-        self._changed = asyncio.Event()
+        # Cheaper than an asyncio.Event, of which every delivery would set and await one.
+        self._changed: asyncio.Future[None] | None = None
 
     @property
     def topics(self) -> list[str]:
@@ -43,18 +44,22 @@ class Subscriber:
             self.request_close(CloseCode.TRY_AGAIN_LATER)
             return
         self._payloads.append(payload)
-        self._changed.set()
+        self._wake_sender()
 
     def request_close(self, close_code: CloseCode) -> None:
         """Close the socket once the buffered payloads are sent."""
         self.close_code = self.close_code or close_code
-        self._changed.set()
+        self._wake_sender()
 
     async def pop_message(self) -> str | CloseCode:
         """Wait for the next payload or, after the last one, for the close code."""
         while not self._payloads:
             if self.close_code is not None:
                 return self.close_code
-            self._changed.clear()
-            await self._changed.wait()
+            self._changed = asyncio.Future()
+            await self._changed
         return self._payloads.popleft()
+
+    def _wake_sender(self) -> None:
+        if self._changed is not None and not self._changed.done():
+            self._changed.set_result(None)
