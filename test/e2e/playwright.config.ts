@@ -17,7 +17,7 @@ if (existsSync(ENV_FILE)) {
 process.env.E2E_RUN_ID ??= randomBytes(4).toString('hex');
 
 function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ||
     CHROMIUM_NAMES.flatMap(name =>

@@ -66,11 +66,11 @@ def draw_hills(palette: Palette, random: Random) -> Image.Image:
 def draw_halftone(palette: Palette, random: Random) -> Image.Image:
     image = create_canvas(palette.dark)
     draw = ImageDraw.Draw(image)
-    for color, offset, reach in ((palette.middle, 0, 800), (palette.lightest, 25, 480)):
+    for color, offset, falloff in ((palette.middle, 0, 800), (palette.lightest, 25, 480)):
         center = (random.randint(400, 950), random.randint(700, 950))
         for x in range(offset, SIZE + 50, 50):
             for y in range(offset, SIZE + 50, 50):
-                radius = 34 * (1 - math.dist((x, y), center) / reach)
+                radius = 34 * (1 - math.dist((x, y), center) / falloff)
                 if radius > 1:
                     draw.circle((x, y), radius, color)
     return image
@@ -104,7 +104,11 @@ def draw_waveforms(palette: Palette, random: Random) -> Image.Image:
     for index, baseline in enumerate(range(500, SIZE - 60, 42)):
         peaks = [(random.gauss(600, 170), random.uniform(25, 95)) for _ in range(4)]
         points = [
-            (x, baseline - sum(height * math.exp(-(((x - at) / 55) ** 2)) for at, height in peaks))
+            (
+                x,
+                baseline
+                - sum(height * math.exp(-(((x - mean) / 55) ** 2)) for mean, height in peaks),
+            )
             for x in range(80, SIZE - 79, 8)
         ]
         draw.polygon(points, palette.darkest)

@@ -20,6 +20,6 @@ export class ApiClient {
     if (!response.ok) {
       throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
     }
-    return text ? JSON.parse(text) : undefined;
+    return JSON.parse(text || 'null');
   }
 }
