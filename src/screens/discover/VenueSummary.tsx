@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Venue} from '../../api/types';
 import {Cover, Equalizer, Icon, ModeTag, Text} from '../../components';
@@ -8,17 +8,23 @@ import {
 } from '../../features/discover/venueSummary';
 import {spacing} from '../../theme';
 
+/** From this font scale on, the name needs the row's whole width. */
+const STACKED_FONT_SCALE = 1.5;
+
 type Props = {venue: Venue; context: SummaryContext; coverSize: number};
 
 /** Offline venues differ in weight, icon and wording as well as in color. */
 export function VenueSummary({venue, context, coverSize}: Props) {
   const {status, distance} = describeVenue(venue, context);
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   const detailColor = venue.online ? 'textSecondary' : 'textMuted';
 
   return (
-    <View style={styles.summary}>
-      <Cover id={venue.id} size={coverSize} muted={!venue.online} />
-      <View style={styles.text}>
+    <View style={isStacked ? styles.stack : styles.row}>
+      {!isStacked && (
+        <Cover id={venue.id} size={coverSize} muted={!venue.online} />
+      )}
+      <View style={[styles.text, !isStacked && styles.fill]}>
         <Text
           variant="item"
           weight={venue.online ? 'bold' : 'regular'}
@@ -43,7 +49,7 @@ export function VenueSummary({venue, context, coverSize}: Props) {
           </Text>
         </View>
       </View>
-      <View style={styles.trailing}>
+      <View style={isStacked ? styles.row : styles.trailing}>
         <ModeTag mode={venue.mode} muted={!venue.online} />
         {distance ? (
           <Text
@@ -60,8 +66,10 @@ export function VenueSummary({venue, context, coverSize}: Props) {
 }
 
 const styles = StyleSheet.create({
-  summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  text: {flex: 1, gap: 3},
+  stack: {gap: spacing.sm},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  text: {gap: 3},
+  fill: {flex: 1},
   name: {fontSize: 17, lineHeight: 22},
   statusLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
   status: {flexShrink: 1},
