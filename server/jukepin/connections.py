@@ -3,8 +3,10 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from typing import cast
 
 import kombu.exceptions
+import psycopg
 import structlog
 from pydantic_core import to_json
 from redis import RedisError
@@ -41,6 +43,22 @@ class Connections:
     def read(self) -> AsyncSession:
         """Open a session for independent reads, without the round trips of a transaction."""
         return self._create_session(bind=self._autocommit_engine)
+
+    @asynccontextmanager
+    async def search(self) -> AsyncIterator[AsyncSession]:
+        """Open a read session in which PostgreSQL plans each statement for its own values.
+
+        A prepared statement can settle on one plan, and the index that suits a rare word is
+        hundreds of times slower for a frequent one.
+        """
+        async with self.read() as session:
+            pooled_connection = await (await session.connection()).get_raw_connection()
+            connection = cast(psycopg.AsyncConnection, pooled_connection.driver_connection)
+            prepare_threshold, connection.prepare_threshold = connection.prepare_threshold, None
+            try:
+                yield session
+            finally:
+                connection.prepare_threshold = prepare_threshold
 
     def snapshot(self) -> AsyncSession:
         """Open a session in which all reads see the same committed state."""

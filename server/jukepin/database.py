@@ -4,6 +4,7 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
+from pydantic_core import from_json
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
@@ -55,6 +56,7 @@ def create_engine(settings: ConnectionSettings) -> AsyncEngine:
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SEC,
         connect_args=CONNECT_ARGUMENTS,
+        json_deserializer=from_json,
         # Parameters hold e-mail addresses, receipts and coordinates, which must not reach logs.
         hide_parameters=True,
     )

@@ -8,9 +8,19 @@ import unicodedata
 
 import regex
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_, true
+from sqlalchemy.orm import InstrumentedAttribute
 
 # A query word as its alternative spellings; search text matches if it contains any of them.
 SearchTerm = tuple[str, ...]
+
+# pg_trgm cannot index substrings this short, with which every search starts.
+MAX_GRAM_LENGTH = 2
+# The characters of `search_name`, its pairs at even offsets, and its pairs at odd offsets.
+SEARCH_GRAMS_SQL = (
+    "string_to_array(search_name, NULL)"
+    r" || string_to_array(regexp_replace(search_name, '..', E'\\&\n', 'g'), E'\n')"
+    r" || string_to_array(regexp_replace(substr(search_name, 2), '..', E'\\&\n', 'g'), E'\n')"
+)
 
 # Letters that have no Unicode decomposition into a base letter and an accent.
 _LETTER_FOLDS = str.maketrans(
@@ -80,12 +90,22 @@ def matches_search_terms(search_text: str, terms: list[SearchTerm]) -> bool:
     return all(any(spelling in search_text for spelling in term) for term in terms)
 
 
-def build_search_filter(column: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
-    """Match in SQL; `column` holds results of `normalize_search_text`."""
-    conditions = (
-        or_(*(column.like(_format_like_pattern(spelling)) for spelling in term))
-        for term in parse_search_terms(query)
-    )
+def build_search_filter(
+    column: SQLColumnExpression[str],
+    query: str,
+    grams_column: InstrumentedAttribute[list[str]] | None = None,
+) -> ColumnElement[bool]:
+    """Match in SQL; `column` holds results of `normalize_search_text`.
+
+    `grams_column`, generated from it by SEARCH_GRAMS_SQL, lets an index serve short words.
+    """
+
+    def match_spelling(spelling: str) -> ColumnElement[bool]:
+        if grams_column is not None and len(spelling) <= MAX_GRAM_LENGTH:
+            return grams_column.contains([spelling])
+        return column.like(_format_like_pattern(spelling))
+
+    conditions = (or_(*map(match_spelling, term)) for term in parse_search_terms(query))
     return and_(true(), *conditions)
 
 

@@ -3,17 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    ARRAY,
-    ColumnElement,
-    Double,
-    Row,
-    Select,
-    func,
-    literal,
-    literal_column,
-    select,
-)
+from sqlalchemy import ARRAY, ColumnElement, Double, Row, bindparam, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jukepin.discovery import schemas
@@ -25,53 +15,59 @@ from jukepin.venues.service import IS_ONLINE, get_venue, is_venue_online
 
 MAX_VENUE_COUNT = 200
 
+VENUE_POINT: ColumnElement[Any] = literal_column(UNIT_VECTOR_SQL)
+ORIGIN_POINT = func.cube(bindparam("origin", type_=ARRAY(Double)))
+CHORD = VENUE_POINT.op("<->", return_type=Double)(ORIGIN_POINT)
+MAX_CHORD = bindparam("max_chord", type_=Double)
 
-def select_venues(name_query: str) -> Select[*tuple[Any, ...]]:
-    return select(
-        Venue.id,
-        Venue.name,
-        Venue.address_line,
-        Venue.lat,
-        Venue.lng,
-        Venue.mode,
-        Venue.active_playlist_id,
-        Venue.active_playlist_name,
-        Venue.last_heartbeat_at,
-        Venue.time_zone,
-        Venue.weekly_slots,
-        IS_ONLINE.label("online"),
-    ).where(build_search_filter(Venue.search_name, name_query))
+SELECT_VENUES = select(
+    Venue.id,
+    Venue.name,
+    Venue.address_line,
+    Venue.lat,
+    Venue.lng,
+    Venue.mode,
+    Venue.active_playlist_id,
+    Venue.active_playlist_name,
+    Venue.last_heartbeat_at,
+    Venue.time_zone,
+    Venue.weekly_slots,
+    IS_ONLINE.label("online"),
+).limit(bindparam("row_limit"))
+SELECT_BY_NAME = SELECT_VENUES.order_by(Venue.search_name)
+# One query for each group, because an index can only order by distance alone.
+SELECT_ONLINE = SELECT_VENUES.where(IS_ONLINE).order_by(CHORD)
+SELECT_OFFLINE = SELECT_VENUES.where(~IS_ONLINE).order_by(CHORD)
+# The enclosing cube is what lets the index scan stop at the radius.
+IS_IN_RADIUS = VENUE_POINT.bool_op("<@")(func.cube_enlarge(ORIGIN_POINT, MAX_CHORD, 3)) & (
+    CHORD <= MAX_CHORD
+)
+
+
+def build_name_filter(name_query: str) -> ColumnElement[bool]:
+    return build_search_filter(Venue.search_name, name_query, Venue.search_grams)
 
 
 async def list_venues_by_name(session: AsyncSession, name_query: str) -> list[schemas.Venue]:
-    query = select_venues(name_query).order_by(Venue.search_name).limit(MAX_VENUE_COUNT)
-    return [describe_venue(row, row.online) for row in await session.execute(query)]
+    query = SELECT_BY_NAME.where(build_name_filter(name_query))
+    rows = await session.execute(query, {"row_limit": MAX_VENUE_COUNT})
+    return [describe_venue(row, row.online) for row in rows]
 
 
 async def list_venues_by_distance(
     session: AsyncSession, origin: Coordinates, radius_m: float, name_query: str
 ) -> list[schemas.Venue]:
     """List online venues, then offline ones, each nearest first. A name matches at any distance."""
-    venue_point: ColumnElement[Any] = literal_column(UNIT_VECTOR_SQL)
-    origin_point = func.cube(literal(calculate_unit_vector(origin), ARRAY(Double)))
-    chord = venue_point.op("<->", return_type=Double)(origin_point)
+    condition = build_name_filter(name_query) if parse_search_terms(name_query) else IS_IN_RADIUS
+    area = {"origin": calculate_unit_vector(origin), "max_chord": calculate_unit_chord(radius_m)}
 
-    query = select_venues(name_query).order_by(chord)
-    if not parse_search_terms(name_query):
-        max_chord = calculate_unit_chord(radius_m)
-        # The enclosing cube is what lets the index scan stop at the radius.
-        enclosing_cube = func.cube_enlarge(origin_point, max_chord, 3)
-        query = query.where(venue_point.bool_op("<@")(enclosing_cube), chord <= max_chord)
-
-    # One query for each group, because the index can only order by distance alone.
-    is_online = IS_ONLINE
-    rows = list(await session.execute(query.where(is_online).limit(MAX_VENUE_COUNT)))
-    if remaining_count := MAX_VENUE_COUNT - len(rows):
-        offline_rows = await session.execute(query.where(~is_online).limit(remaining_count))
-        # A venue that went offline between the two queries is in both results.
-        online_ids = {row.id for row in rows}
-        rows += [row for row in offline_rows if row.id not in online_ids]
-    return [describe_venue(row, row.online) for row in rows]
+    # By id, since a venue that went offline between the two queries is in both results.
+    rows_by_id: dict[UUID, Row[*tuple[Any, ...]]] = {}
+    for query in (SELECT_ONLINE, SELECT_OFFLINE):
+        if row_limit := MAX_VENUE_COUNT - len(rows_by_id):
+            rows = await session.execute(query.where(condition), {**area, "row_limit": row_limit})
+            rows_by_id |= {row.id: row for row in rows if row.id not in rows_by_id}
+    return [describe_venue(row, row.online) for row in rows_by_id.values()]
 
 
 async def get_venue_detail(session: AsyncSession, venue_id: UUID) -> schemas.VenueDetail:

@@ -1,8 +1,9 @@
-from sqlalchemy import Index, Text
+from sqlalchemy import Computed, Index, Text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from jukepin.database import Base
+from jukepin.text import SEARCH_GRAMS_SQL
 
 
 class Place(Base):
@@ -16,6 +17,7 @@ class Place(Base):
             postgresql_using="gin",
             postgresql_ops={"search_name": "gin_trgm_ops"},
         ),
+        Index(None, "search_grams", postgresql_using="gin"),
         Index(None, "exact_names", postgresql_using="gin"),
     )
 
@@ -27,6 +29,9 @@ class Place(Base):
     lat: Mapped[float]
     lng: Mapped[float]
     search_name: Mapped[str]
+    search_grams: Mapped[list[str]] = mapped_column(
+        ARRAY(Text), Computed(SEARCH_GRAMS_SQL, persisted=True), deferred_raiseload=True
+    )
     # The name, the region and the country, for queries such as "portland maine".
     search_text: Mapped[str]
     # The name, followed for large cities by its forms in other languages.

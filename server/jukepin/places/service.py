@@ -27,7 +27,7 @@ async def search_places(session: AsyncSession, query: str) -> list[schemas.Place
     )
     partial_matches = await session.execute(
         select_places.where(
-            build_search_filter(Place.search_name, query.split()[0]),
+            build_search_filter(Place.search_name, query.split()[0], Place.search_grams),
             build_search_filter(Place.search_text, query),
         )
         .order_by(Place.rank)

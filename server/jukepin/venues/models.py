@@ -4,11 +4,12 @@ from typing import TypedDict
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, CheckConstraint, Computed, Index, Text, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from jukepin.database import Base
 from jukepin.geo import Coordinates
+from jukepin.text import SEARCH_GRAMS_SQL
 
 # The venue's point on the unit sphere. Straight-line distances between such points sort exactly
 # as great-circle distances do, with no special case at the poles or the antimeridian.
@@ -43,12 +44,21 @@ class Venue(Base):
             postgresql_using="gin",
             postgresql_ops={"search_name": "gin_trgm_ops"},
         ),
-        Index("ix_venues_online", "id", postgresql_where=text("online")),
+        Index(None, "search_grams", postgresql_using="gin"),
+        Index(
+            "ix_venues_online",
+            text(UNIT_VECTOR_SQL),
+            postgresql_using="gist",
+            postgresql_where=text("online"),
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     name: Mapped[str]
     search_name: Mapped[str] = mapped_column(Text(collation="C"))
+    search_grams: Mapped[list[str]] = mapped_column(
+        ARRAY(Text), Computed(SEARCH_GRAMS_SQL, persisted=True), deferred_raiseload=True
+    )
     address_line: Mapped[str]
     lat: Mapped[float]
     lng: Mapped[float]

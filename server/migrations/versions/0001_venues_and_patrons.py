@@ -7,6 +7,12 @@ from sqlalchemy.dialects import postgresql
 revision = "0001"
 down_revision = None
 
+SEARCH_GRAMS_SQL = (
+    "string_to_array(search_name, NULL)"
+    r" || string_to_array(regexp_replace(search_name, '..', E'\\&\n', 'g'), E'\n')"
+    r" || string_to_array(regexp_replace(substr(search_name, 2), '..', E'\\&\n', 'g'), E'\n')"
+)
+
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
@@ -16,6 +22,12 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("search_name", sa.Text(collation="C"), nullable=False),
+        sa.Column(
+            "search_grams",
+            postgresql.ARRAY(sa.Text()),
+            sa.Computed(SEARCH_GRAMS_SQL, persisted=True),
+            nullable=False,
+        ),
         sa.Column("address_line", sa.Text(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
@@ -60,7 +72,14 @@ def upgrade() -> None:
         sa.UniqueConstraint("player_key_hash", name=op.f("uq_venues_player_key_hash")),
     )
     op.create_index(
-        "ix_venues_online", "venues", ["id"], unique=False, postgresql_where=sa.text("online")
+        "ix_venues_online",
+        "venues",
+        [sa.literal_column("cube(ARRAY[unit_x, unit_y, unit_z])")],
+        postgresql_using="gist",
+        postgresql_where=sa.text("online"),
+    )
+    op.create_index(
+        op.f("ix_venues_search_grams"), "venues", ["search_grams"], postgresql_using="gin"
     )
     op.create_index(op.f("ix_venues_search_name"), "venues", ["search_name"], unique=False)
     op.create_index(

@@ -12,6 +12,12 @@ down_revision = "0005"
 
 PLACES_PATH = Path(__file__).parent.parent / "data" / "places.csv.gz"
 
+SEARCH_GRAMS_SQL = (
+    "string_to_array(search_name, NULL)"
+    r" || string_to_array(regexp_replace(search_name, '..', E'\\&\n', 'g'), E'\n')"
+    r" || string_to_array(regexp_replace(substr(search_name, 2), '..', E'\\&\n', 'g'), E'\n')"
+)
+
 
 def load_places() -> None:
     cursor = op.get_bind().connection.cursor()
@@ -29,6 +35,12 @@ def upgrade() -> None:
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("search_name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_grams",
+            postgresql.ARRAY(sa.Text()),
+            sa.Computed(SEARCH_GRAMS_SQL, persisted=True),
+            nullable=False,
+        ),
         sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("exact_names", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.PrimaryKeyConstraint("rank", name=op.f("pk_places")),
@@ -48,6 +60,9 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_places_search_grams"), "places", ["search_grams"], postgresql_using="gin"
     )
     op.execute("ANALYZE places")
 
