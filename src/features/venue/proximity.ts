@@ -31,10 +31,7 @@ export function getProximity(
   };
 }
 
-/**
- * Falls back to low accuracy, because satellites are often out of reach indoors
- * and Android refuses high accuracy under an approximate permission.
- */
+/** Falls back to low accuracy, because satellites are often out of reach indoors. */
 export async function readFreshPosition(
   location: LocationService,
 ): Promise<PositionResult> {

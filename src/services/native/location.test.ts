@@ -141,6 +141,20 @@ if (Platform.OS === 'ios') {
     });
   });
 
+  test('accepts an old position under an approximate permission, which yields no fresh one', async () => {
+    jest
+      .spyOn(PermissionsAndroid, 'check')
+      .mockImplementation(async permission => permission.includes('COARSE'));
+    failWithCode(3);
+
+    await createNativeLocation().getPosition(OPTIONS);
+
+    expect(geolocation.getCurrentPosition.mock.calls[0]?.[2]).toMatchObject({
+      enableHighAccuracy: false,
+      maximumAge: 900_000,
+    });
+  });
+
   test('requests precise and approximate permission together', async () => {
     await createNativeLocation().requestPermission();
 

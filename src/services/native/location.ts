@@ -18,6 +18,10 @@ const PERMISSION_REQUESTED_KEY = 'jukepin.locationPermissionRequested';
 const PERMISSION_DENIED_CODE = 1;
 const POSITION_UNAVAILABLE_CODE = 2;
 
+// Under an approximate permission Android refuses high accuracy and issues a
+// position about every 10 minutes, so a read that waits for a newer one times out.
+const APPROXIMATE_OPTIONS = {highAccuracy: false, maximumAgeMs: 15 * 60_000};
+
 async function showPermissionDialog(wasShownBefore: boolean): Promise<void> {
   if (Platform.OS === 'android') {
     await PermissionsAndroid.requestMultiple([
@@ -44,15 +48,22 @@ function toLocationFailure({code}: GeolocationError): LocationFailure {
 }
 
 async function getPosition(options: PositionOptions): Promise<PositionResult> {
-  // Without this check, Android reports a missing permission as "no provider".
-  if (
-    Platform.OS === 'android' &&
-    !(await PermissionsAndroid.check(
-      PermissionsAndroid.PERMISSIONS.ACCESS_COARSE_LOCATION,
-    ))
-  ) {
-    return {failure: 'denied'};
+  if (Platform.OS !== 'android') {
+    return readPosition(options);
   }
+  const {ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION} =
+    PermissionsAndroid.PERMISSIONS;
+  if (await PermissionsAndroid.check(ACCESS_FINE_LOCATION)) {
+    return readPosition(options);
+  }
+  if (await PermissionsAndroid.check(ACCESS_COARSE_LOCATION)) {
+    return readPosition({...options, ...APPROXIMATE_OPTIONS});
+  }
+  // The library would report a missing permission as "no provider".
+  return {failure: 'denied'};
+}
+
+function readPosition(options: PositionOptions): Promise<PositionResult> {
   return new Promise(resolve =>
     Geolocation.getCurrentPosition(
       ({coords}) =>
