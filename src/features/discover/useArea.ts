@@ -13,8 +13,6 @@ import {
 } from './areas';
 import {placeSelected, selectLastPlace} from './discoverSlice';
 
-export type AreaControls = ReturnType<typeof useArea>;
-
 export function useArea(position: Coordinates | null) {
   const dispatch = useAppDispatch();
   const lastPlace = useAppSelector(selectLastPlace);

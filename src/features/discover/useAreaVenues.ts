@@ -12,8 +12,6 @@ import {useRefreshOptions} from './useRefreshOptions';
 
 const NO_VENUES: Venue[] = [];
 
-export type AreaVenues = ReturnType<typeof useAreaVenues>;
-
 /** The venues of `area`, or the cached list when they cannot be loaded. */
 export function useAreaVenues(area: Area, isLocating: boolean) {
   const dispatch = useAppDispatch();

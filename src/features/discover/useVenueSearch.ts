@@ -10,8 +10,6 @@ import {useGetVenuesQuery} from './discoverApi';
 import {filterByName} from './nameSearch';
 import {useRefreshOptions} from './useRefreshOptions';
 
-export type VenueSearch = ReturnType<typeof useVenueSearch>;
-
 /**
  * Filters `areaVenues` on each keystroke, then shows the server's matches at any
  * distance. Replies are cached by query, so a slow one cannot replace a newer one.

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
 import {useAppDispatch} from '../../store/hooks';
-import {profileApi} from '../profile/profileApi';
+import {updateCachedCheckIn} from '../profile/profileApi';
 import {useCheckOutMutation} from './liveApi';
 
 export type CheckOut = {
@@ -24,13 +24,7 @@ export function useCheckOut(): CheckOut {
       return;
     }
     setIsConfirming(false);
-    // The venue leaves the screen at once, even if the refetch of /me is slow or fails.
-    dispatch(
-      profileApi.util.updateQueryData('getMe', undefined, me => {
-        me.checkIn = null;
-        me.currentCheckInId = null;
-      }),
-    );
+    dispatch(updateCachedCheckIn(null));
   }
 
   return {

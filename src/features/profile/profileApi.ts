@@ -27,6 +27,14 @@ export const profileApi = baseApi.injectEndpoints({
   }),
 });
 
+/** Shows a confirmed check-in or check-out at once, even if the refetch of /me is slow or fails. */
+export function updateCachedCheckIn(checkIn: Me['checkIn']) {
+  return profileApi.util.updateQueryData('getMe', undefined, me => {
+    me.checkIn = checkIn;
+    me.currentCheckInId = checkIn?.id ?? null;
+  });
+}
+
 export const {
   useGetMeQuery,
   useGetPurchasesInfiniteQuery,

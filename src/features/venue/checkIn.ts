@@ -3,7 +3,7 @@ import type {Venue} from '../../api/types';
 import type {DevicePosition, LocationFailure} from '../../services/location';
 import type {AppThunk} from '../../store';
 import {positionRead} from '../discover/locationSlice';
-import {profileApi} from '../profile/profileApi';
+import {updateCachedCheckIn} from '../profile/profileApi';
 import {getProximity, readFreshPosition} from './proximity';
 import {venueApi} from './venueApi';
 
@@ -42,13 +42,12 @@ export function sendCheckIn(
 ): AppThunk<Promise<CheckInProblem | null>> {
   return async dispatch => {
     const {lat, lng} = position;
-    const {error} = await dispatch(
+    const {data: checkIn, error} = await dispatch(
       // Untracked, so that the store keeps no copy of the coordinates.
       venueApi.endpoints.checkIn.initiate({venueId, lat, lng}, {track: false}),
     );
-    if (!error) {
-      // Live reads the check-in from /me, which the mutation has invalidated.
-      await dispatch(profileApi.util.getRunningQueryThunk('getMe', undefined));
+    if (checkIn) {
+      dispatch(updateCachedCheckIn(checkIn));
       return null;
     }
     const distanceM = isApiError(error) ? error.details?.distanceM : undefined;

@@ -15,8 +15,6 @@ import {getProximity} from './proximity';
 /** A "too far" refusal is out of date once the patron has moved this far. */
 const REFUSAL_EXPIRY_DISTANCE_M = 100;
 
-export type CheckInControls = ReturnType<typeof useCheckIn>;
-
 function isOutOfDate(problem: CheckInProblem, position: Coordinates | null) {
   return (
     problem.kind === 'tooFar' &&

@@ -17,4 +17,4 @@ export const venueApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {useCheckInMutation, useGetVenueQuery} = venueApi;
+export const {useGetVenueQuery} = venueApi;

@@ -11,8 +11,6 @@ import {
 import {errorResponse, pendingResponse} from '../../../test/fakes/FakeApi';
 import {getCurrentRoute} from '../../../test/renderApp';
 
-jest.useFakeTimers();
-
 const LOUNGE = buildVenueAt('Harbour Lounge', 120);
 const FOX = buildVenueAt('The Copper Fox', 800, {mode: 'paid'});
 const LANTERN = buildVenueAt('The Old Lantern', 50, {online: false});

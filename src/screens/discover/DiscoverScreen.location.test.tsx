@@ -14,8 +14,6 @@ import {pendingResponse} from '../../../test/fakes/FakeApi';
 import type {FakeLocation} from '../../../test/fakes/FakeLocation';
 import {restartApp} from '../../../test/renderApp';
 
-jest.useFakeTimers();
-
 const VENUES = [
   buildVenueAt('Zebra Bar', 100),
   buildVenueAt('Écluse', 900),

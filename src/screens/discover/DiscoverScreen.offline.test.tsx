@@ -10,8 +10,6 @@ import {
 } from '../../../test/discoverFixtures';
 import {restartApp} from '../../../test/renderApp';
 
-jest.useFakeTimers();
-
 const LOUNGE = buildVenueAt('Harbour Lounge', 120);
 const CAFE = buildVenueAt('Café Brønd', 240);
 const STALE_MESSAGE = /^List from .+\. Check-in is paused\.$/;

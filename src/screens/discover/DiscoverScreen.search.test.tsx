@@ -17,8 +17,6 @@ import {
 } from '../../../test/fakes/FakeApi';
 import {restartApp} from '../../../test/renderApp';
 
-jest.useFakeTimers();
-
 const LOUNGE = buildVenueAt('Harbour Lounge', 120);
 const CAFE = buildVenueAt('Café Brønd', 240);
 const FAR_LIGHTS = buildVenueAt('Harbour Lights', 300_000);

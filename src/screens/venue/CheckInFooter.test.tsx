@@ -21,8 +21,6 @@ import {getCurrentRoute, renderApp} from '../../../test/renderApp';
 import type {Me} from '../../api/types';
 import type {PositionResult} from '../../services/location';
 
-jest.useFakeTimers();
-
 const CHECKED_IN_ME = buildMe({checkIn: buildCheckIn()});
 
 async function renderVenueAt(
@@ -66,6 +64,18 @@ test('opens Live after a check-in', async () => {
   await pressButton('Check in');
 
   await waitForLiveTab();
+});
+
+test('shows the venue on Live although /me fails after the check-in', async () => {
+  const {api} = await renderVenueAt(120);
+  api.on('POST /checkins', buildCheckIn());
+  api.on('GET /me', timeoutFailure());
+
+  await pressButton('Check in');
+
+  expect(
+    await screen.findByRole('button', {name: 'Check out'}),
+  ).toBeOnTheScreen();
 });
 
 test('sends a fresh high-accuracy position', async () => {

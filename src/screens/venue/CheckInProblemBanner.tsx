@@ -1,7 +1,6 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {announce, Banner, type IconName} from '../../components';
+import {AnnouncedBanner, type IconName} from '../../components';
 import type {CheckInProblem} from '../../features/venue/checkIn';
 import {describeProblem} from '../../features/venue/problemMessages';
 import {useServices} from '../../services/context';
@@ -30,10 +29,8 @@ export function CheckInProblemBanner({problem, venueName}: Props) {
   const {icon, settingsPage} = PRESENTATIONS[problem.kind];
   const {title, message} = describeProblem(problem, venueName);
 
-  useEffect(() => announce(`${title}. ${message}`), [title, message]);
-
   return (
-    <Banner
+    <AnnouncedBanner
       tone="danger"
       icon={icon}
       title={title}

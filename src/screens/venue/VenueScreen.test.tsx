@@ -13,8 +13,6 @@ import {
 } from '../../../test/fakes/FakeApi';
 import {renderApp} from '../../../test/renderApp';
 
-jest.useFakeTimers();
-
 const DAY_MS = 86_400_000;
 
 function renderVenue(handler: RouteHandler) {

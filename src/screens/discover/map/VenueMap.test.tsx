@@ -15,8 +15,6 @@ import type {FakeRequest} from '../../../../test/fakes/FakeApi';
 import {getCurrentRoute, type TestOptions} from '../../../../test/renderApp';
 import type {Venue} from '../../../api/types';
 
-jest.useFakeTimers();
-
 const HOME = {lat: 51.451, lng: -2.595};
 const LOUNGE = buildVenueAt('Harbour Lounge', 120);
 const LANTERN = buildVenueAt('The Old Lantern', 600, {online: false});
