@@ -10,6 +10,7 @@ from jukepin.accounts import router as accounts
 from jukepin.artwork import router as artwork
 from jukepin.auth import router as auth
 from jukepin.body_limit import BodyLimitMiddleware
+from jukepin.cache_control import DefaultCacheControlMiddleware
 from jukepin.checkins import router as checkins
 from jukepin.credits import router as credits
 from jukepin.discovery import router as discovery
@@ -74,9 +75,11 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         ),
     )
     app.add_middleware(BodyLimitMiddleware)
+    # A phone's HTTP stack would otherwise write responses to disk, where they outlive a logout.
+    app.add_middleware(DefaultCacheControlMiddleware, directive="no-store")
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
-    app.mount("/static", pages.static_files)
+    app.mount("/static", DefaultCacheControlMiddleware(pages.static_files, directive="no-cache"))
     return app
