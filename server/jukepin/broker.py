@@ -1,5 +1,7 @@
 """The Celery application, configured once for the processes that send and run tasks."""
 
+import ssl
+
 from celery import Celery
 
 from jukepin.settings import ConnectionSettings
@@ -14,6 +16,9 @@ def create_celery_app(settings: ConnectionSettings) -> Celery:
         task_ignore_result=True,
         worker_enable_remote_control=False,
     )
+    if settings.redis_url.startswith("rediss://"):
+        # Celery's default accepts any certificate. `ssl_*` parameters in the URL take precedence.
+        celery_app.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
     return celery_app
 
 

@@ -49,7 +49,8 @@ class Quota:
 class RateLimiter:
     def __init__(self, settings: Settings, redis: Redis) -> None:
         redis_storage = RedisStorage(
-            f"async+{settings.redis_url}",
+            # The pool holds the address. `limits` would refuse a REDIS_URL that has no port.
+            "async+redis://",
             implementation="redispy",
             key_prefix=f"{settings.redis_key_prefix}rate-limit",
             connection_pool=redis.connection_pool,  # type: ignore[arg-type]
