@@ -85,11 +85,6 @@ def parse_search_terms(query: str) -> list[SearchTerm]:
     return list(dict.fromkeys(terms))
 
 
-def matches_search_terms(search_text: str, terms: list[SearchTerm]) -> bool:
-    """Match in memory; `search_text` is a result of `normalize_search_text`."""
-    return all(any(spelling in search_text for spelling in term) for term in terms)
-
-
 def build_search_filter(
     column: SQLColumnExpression[str],
     query: str,

@@ -6,13 +6,8 @@ from hypothesis import given
 from hypothesis import strategies as st
 from sqlalchemy import literal, select
 
-from jukepin.text import (
-    build_search_filter,
-    matches_search_terms,
-    normalize_name,
-    normalize_search_text,
-    parse_search_terms,
-)
+from jukepin.text import build_search_filter, normalize_name, normalize_search_text
+from tests.support.search import matches_query
 
 FIXTURE_PATH = Path(__file__).parents[2] / "test" / "fixtures" / "name-search.json"
 FIXTURE = json.loads(FIXTURE_PATH.read_text(encoding="utf-8"))
@@ -27,7 +22,7 @@ def test_normalizes_a_name(case):
 def test_matches_a_query_in_memory(case):
     search_text = normalize_search_text(case["name"])
 
-    assert matches_search_terms(search_text, parse_search_terms(case["query"])) == case["expected"]
+    assert matches_query(search_text, case["query"]) == case["expected"]
 
 
 async def test_matches_every_query_in_sql(resources):
@@ -45,7 +40,7 @@ async def test_matches_every_query_in_sql(resources):
 
 @given(st.text())
 def test_a_name_is_found_by_itself(name):
-    assert matches_search_terms(normalize_search_text(name), parse_search_terms(name))
+    assert matches_query(normalize_search_text(name), name)
 
 
 @given(st.text(st.characters(exclude_categories=())))

@@ -4,7 +4,8 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from jukepin.library.grams import hash_query_grams, hash_text_grams
-from jukepin.text import matches_search_terms, normalize_search_text, parse_search_terms
+from jukepin.text import normalize_search_text
+from tests.support.search import matches_query
 
 VENUE_ID = UUID(int=1)
 # A small alphabet makes matches frequent.
@@ -15,7 +16,7 @@ ALPHABET = "aás夜 -!$%"
 @given(st.text(ALPHABET, min_size=5, max_size=30), st.text(ALPHABET, min_size=1, max_size=4))
 def test_the_index_never_hides_a_match(name, query):
     search_text = normalize_search_text(name)
-    is_match = matches_search_terms(search_text, parse_search_terms(query))
+    is_match = matches_query(search_text, query)
 
     missing_grams = set(hash_query_grams(VENUE_ID, query)).difference(
         hash_text_grams(VENUE_ID, search_text)
