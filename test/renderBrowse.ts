@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import type {LiveSnapshot, Me, Track, TrackPage} from '../src/api/types';
 import {
@@ -9,6 +9,7 @@ import {
   buildTrack,
 } from './builders';
 import type {FakeRequest, Routes} from './fakes/FakeApi';
+import {pressButton} from './interactions';
 import {buildPing, buildUpNextItem, SERVER_TIME} from './live';
 import {renderApp} from './renderApp';
 
@@ -32,7 +33,7 @@ export function buildTrackPage(
   overrides: Partial<TrackPage> = {},
 ): TrackPage {
   return {
-    items,
+    items: items.map(track => ({...track, venueId: 'venue-1'})),
     nextCursor: null,
     totalCount: items.length,
     isTotalCountCapped: false,
@@ -118,10 +119,6 @@ export async function renderBrowse({
   }
 
   return {...context, server, socketServer, acceptRequest, changeVenue};
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 export function findQueueButton(title: string) {

@@ -9,8 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from jukepin.library.grams import hash_genre_grams, hash_query_grams
 from jukepin.library.metadata import build_match_keys
 from jukepin.library.models import LibraryPlaylist, LibraryTrack, PlaylistEntry
-from jukepin.library.schemas import Track, TrackPage
-from jukepin.library.service import TRACK_COLUMNS, build_track
+from jukepin.library.schemas import TrackPage, VenueTrack
+from jukepin.library.service import TRACK_COLUMNS
+from jukepin.library.tracks import build_venue_track
 from jukepin.pagination import decode_cursor, split_page
 from jukepin.schemas import ExternalId
 from jukepin.text import build_search_filter
@@ -54,7 +55,7 @@ async def search_playlist_tracks(
     if (query_grams or genre_keys) and total_count <= MAX_MATCH_COUNT:
         filters.append(gram_filter)
 
-    tracks, next_cursor = await _select_page(session, filters, cursor, limit)
+    tracks, next_cursor = await _select_page(session, playlist.venue_id, filters, cursor, limit)
     return TrackPage(
         items=tracks,
         next_cursor=next_cursor,
@@ -78,11 +79,15 @@ async def _count_matches(session: AsyncSession, filters: list[ColumnElement[bool
 
 
 async def _select_page(
-    session: AsyncSession, filters: list[ColumnElement[bool]], cursor: str | None, limit: int
-) -> tuple[list[Track], str | None]:
+    session: AsyncSession,
+    venue_id: UUID,
+    filters: list[ColumnElement[bool]],
+    cursor: str | None,
+    limit: int,
+) -> tuple[list[VenueTrack], str | None]:
     entry_keys = SELECT_ENTRY_KEYS.where(*filters).limit(limit + 1)
     if cursor:
         entry_keys = entry_keys.where(tuple_(*ENTRY_ORDER) > decode_cursor(cursor, BROWSE_KEY))
     result = await session.execute(SELECT_TRACKS.where(LibraryTrack.key.in_(entry_keys)))
     rows, next_cursor = split_page(result.all(), limit, lambda row: (row.sort_title, row.key))
-    return [build_track(row) for row in rows], next_cursor
+    return [build_venue_track(row, venue_id) for row in rows], next_cursor

@@ -50,7 +50,13 @@ class Track(ApiModel):
     dominant_color: str | None = Field(description="`#rrggbb`; null unless uploaded")
 
 
-class TrackPage(Page[Track]):
+class VenueTrack(Track):
+    """A track in a list. Queue items and events, which belong to one venue, omit `venueId`."""
+
+    venue_id: UUID
+
+
+class TrackPage(Page[VenueTrack]):
     total_count: int = Field(description="The number of matching tracks over all pages")
     is_total_count_capped: bool = Field(
         description="True when a search has more matches than `totalCount`"

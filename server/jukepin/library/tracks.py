@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import Text, bindparam, cast, column, delete, func, select
+from sqlalchemy import Row, Text, bindparam, cast, column, delete, func, select
 from sqlalchemy.dialects.postgresql import JSON, Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,7 +18,7 @@ from jukepin.library.errors import LibraryLimitExceededError
 from jukepin.library.grams import hash_genre_grams, hash_text_grams
 from jukepin.library.metadata import build_artist_keys, build_genre_keys
 from jukepin.library.models import LibraryTrack, derive_key
-from jukepin.library.schemas import EXTERNAL_ID_KEY, Track, TrackInput, TrackUpsertResult
+from jukepin.library.schemas import EXTERNAL_ID_KEY, TrackInput, TrackUpsertResult, VenueTrack
 from jukepin.library.service import TRACK_COLUMNS, build_track
 from jukepin.library.summaries import refresh_playlist_summaries
 from jukepin.library.writes import LibraryWrite, build_key_filter, split_chunks
@@ -74,13 +74,17 @@ async def delete_tracks(write: LibraryWrite, track_ids: list[str]) -> list[str]:
 
 async def list_tracks(
     session: AsyncSession, venue_id: UUID, *, cursor: str | None, limit: int
-) -> Page[Track]:
+) -> Page[VenueTrack]:
     statement = select(*TRACK_COLUMNS).where(LibraryTrack.venue_id == venue_id)
     if cursor:
         statement = statement.where(LibraryTrack.id > decode_cursor(cursor, EXTERNAL_ID_KEY))
     result = await session.execute(statement.order_by(LibraryTrack.id).limit(limit + 1))
     rows, next_cursor = split_page(result.all(), limit, lambda row: row.id)
-    return Page(items=[build_track(row) for row in rows], next_cursor=next_cursor)
+    return Page(items=[build_venue_track(row, venue_id) for row in rows], next_cursor=next_cursor)
+
+
+def build_venue_track(row: Row[*tuple[Any, ...]], venue_id: UUID) -> VenueTrack:
+    return VenueTrack(**vars(build_track(row)), venue_id=venue_id)
 
 
 async def _write_changed_tracks(

@@ -15,11 +15,11 @@ from jukepin.library.schemas import (
     Playlist,
     PlaylistInput,
     SavedPlaylist,
-    Track,
     TrackDeleteRequest,
     TrackDeleteResult,
     TrackUpsertRequest,
     TrackUpsertResult,
+    VenueTrack,
 )
 from jukepin.pagination import DEFAULT_PAGE_LIMIT, CursorQuery, LimitQuery
 from jukepin.player import library_changes
@@ -60,7 +60,7 @@ async def list_tracks(
     resources: ResourcesDep,
     cursor: CursorQuery = None,
     limit: LimitQuery = DEFAULT_PAGE_LIMIT,
-) -> Page[Track]:
+) -> Page[VenueTrack]:
     async with resources.read() as session:
         return await tracks.list_tracks(session, venue_id, cursor=cursor, limit=limit)
 

@@ -53,6 +53,12 @@ async def test_lists_only_the_active_playlist(player, patron):
     assert await browse_track_ids(patron, player) == ["t1", "t2", "t3"]
 
 
+async def test_a_track_names_its_venue(player, patron):
+    page = await patron.get_json(f"/venues/{player.venue_id}/tracks")
+
+    assert page["items"][0]["venueId"] == player.venue_id
+
+
 async def test_follows_a_switch_of_playlist(player, patron):
     await player.put_playlist("late", trackIds=["t4"])
 

@@ -24,6 +24,7 @@ async def test_stores_a_track_that_has_only_an_id_and_a_title(empty_player):
 
     assert (await list_library(empty_player))["t1"] == {
         "id": "t1",
+        "venueId": empty_player.venue_id,
         "title": "Saltwater",
         "artist": "",
         "genre": "",
