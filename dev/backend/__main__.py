@@ -3,7 +3,6 @@ from typing import Annotated
 
 import typer
 import uvicorn
-from pydantic import ValidationError
 
 from dev.backend import provisioning
 from dev.backend.environment import load_environment
@@ -12,6 +11,7 @@ from dev.backend.main import create_dev_worker
 from dev.backend.seed.loader import TEST_EMAIL, TEST_PASSWORD, load_seed, write_players_file
 from dev.ports import exit_if_port_in_use
 from dev.settings import LOOPBACK_HOST, REPOSITORY_ROOT, DevSettings
+from jukepin.commands import exit_on_expected_error
 from jukepin.serve import UVICORN_OPTIONS
 from jukepin.settings import Settings
 
@@ -88,16 +88,11 @@ def run_mail() -> None:
 
 def main() -> None:
     try:
-        load_environment()
-        cli()
+        with exit_on_expected_error():
+            load_environment()
+            cli()
     except provisioning.ProvisioningError as error:
         raise SystemExit(str(error)) from None
-    except ValidationError as error:
-        problems = [
-            f"{'.'.join(map(str, problem['loc'])).upper()}: {problem['msg']}"
-            for problem in error.errors()
-        ]
-        raise SystemExit(f"Invalid setting. {'; '.join(problems)}") from None
 
 
 if __name__ == "__main__":
