@@ -1,9 +1,10 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import type {ReactTestInstance} from 'react-test-renderer';
 
 import type {Place, Venue} from '../src/api/types';
 import {buildVenue} from './builders';
 import {DEFAULT_POSITION, FakeLocation} from './fakes/FakeLocation';
+import {pressButton} from './interactions';
 import {renderApp, type TestOptions} from './renderApp';
 
 const METERS_PER_DEGREE_OF_LATITUDE = 111_195;
@@ -63,13 +64,6 @@ export function getListedNames(): string[] {
     .queryAllByRole('button', {name: /, (Online|Offline), /})
     .sort((left, right) => getCellIndex(left) - getCellIndex(right))
     .map(row => row.props.accessibilityLabel.split(', ')[0]);
-}
-
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => {
-    fireEvent.press(button);
-  });
 }
 
 export function typeInto(label: 'Search venues' | 'Search area', text: string) {

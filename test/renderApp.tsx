@@ -1,6 +1,7 @@
 import {type InitialState, NavigationContainer} from '@react-navigation/native';
 import {act, cleanup, render} from '@testing-library/react-native';
 import type {ReactElement} from 'react';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import type {Me} from '../src/api/types';
 import {AppProviders} from '../src/AppProviders';
@@ -16,6 +17,12 @@ import {FakeApi, type Routes} from './fakes/FakeApi';
 import {createFakeServices, type FakeServices} from './fakes/services';
 
 const TEST_TOKEN = 'token-1';
+
+/** A phone with a camera cutout and a home indicator. */
+const WINDOW_METRICS = {
+  frame: {x: 0, y: 0, width: 390, height: 844},
+  insets: {top: 59, right: 0, bottom: 34, left: 0},
+};
 
 const TAB_NAMES = ['Discover', 'Live', 'Profile'];
 
@@ -96,9 +103,11 @@ export function getCurrentRoute() {
 async function renderInProviders(element: ReactElement, options: TestOptions) {
   const context = await createTestStore(options);
   render(
-    <AppProviders services={context.services} store={context.store}>
-      {element}
-    </AppProviders>,
+    <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
+      <AppProviders services={context.services} store={context.store}>
+        {element}
+      </AppProviders>
+    </SafeAreaProvider>,
   );
   // Lets the requests that the first render sent settle inside act.
   await act(async () => {});

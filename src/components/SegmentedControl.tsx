@@ -2,6 +2,7 @@ import {type StyleProp, View, type ViewStyle} from 'react-native';
 
 import {createThemedStyles, MIN_TOUCH_TARGET, radii, spacing} from '../theme';
 import {PressableScale} from './PressableScale';
+import {TAB_ROLE} from './tabRole';
 import {Text} from './Text';
 
 type Props<Value extends string> = {
@@ -26,7 +27,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <PressableScale
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}

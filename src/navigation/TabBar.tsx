@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Icon, type IconName, PressableScale, Text} from '../components';
+import {TAB_ROLE} from '../components/tabRole';
 import {MiniPlayer} from '../screens/live/MiniPlayer';
 import {createThemedStyles, spacing} from '../theme';
 import type {TabParamList} from './types';
@@ -64,7 +65,7 @@ function TabButton({name, isSelected, onPress}: TabButtonProps) {
 
   return (
     <PressableScale
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}

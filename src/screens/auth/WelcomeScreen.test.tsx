@@ -4,6 +4,7 @@ import {AccessibilityInfo} from 'react-native';
 
 import {errorResponse, pendingResponse} from '../../../test/fakes/FakeApi';
 import {FakeAuthBrowser} from '../../../test/fakes/FakeAuthBrowser';
+import {findTab} from '../../../test/interactions';
 import {renderApp, restartApp} from '../../../test/renderApp';
 
 const TOKEN_ROUTE = 'POST /auth/token';
@@ -19,10 +20,6 @@ async function openHostedPage(buttonName = 'Sign in') {
 
 function closeBrowser(authBrowser: FakeAuthBrowser, url: string | null) {
   return act(async () => authBrowser.closeAuthSession(url));
-}
-
-function findProfileTab() {
-  return screen.findByRole('tab', {name: 'Profile'});
 }
 
 test.each([
@@ -54,7 +51,7 @@ test('loads the profile with the new token after sign-in', async () => {
 
   await closeBrowser(authBrowser, authBrowser.buildRedirectUrl());
 
-  expect(await findProfileTab()).toBeOnTheScreen();
+  expect(await findTab('Profile')).toBeOnTheScreen();
   expect(api.getRequests('GET /me')[0].headers.authorization).toBe(
     'Bearer new-token',
   );
@@ -136,7 +133,7 @@ test('signs in when the link arrives after the browser reported a dismissal', as
 
   await act(async () => authBrowser.emitLink(authBrowser.buildRedirectUrl()));
 
-  expect(await findProfileTab()).toBeOnTheScreen();
+  expect(await findTab('Profile')).toBeOnTheScreen();
 });
 
 test('completes sign-in from the launch URL after process death', async () => {
@@ -149,7 +146,7 @@ test('completes sign-in from the launch URL after process death', async () => {
     },
   });
 
-  expect(await findProfileTab()).toBeOnTheScreen();
+  expect(await findTab('Profile')).toBeOnTheScreen();
 });
 
 test('disables both buttons while the device is offline', async () => {

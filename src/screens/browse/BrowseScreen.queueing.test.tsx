@@ -1,13 +1,13 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {buildMe} from '../../../test/builders';
+import {pressButton} from '../../../test/interactions';
 import {advanceTime, SERVER_TIME} from '../../../test/live';
 import {getCurrentRoute} from '../../../test/renderApp';
 import {
   findQueueButton,
   neonOrchard,
   OWN_REQUEST_PENDING,
-  pressButton,
   renderBrowse,
   saltwater,
 } from '../../../test/renderBrowse';

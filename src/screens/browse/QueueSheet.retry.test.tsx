@@ -7,7 +7,8 @@ import {
   networkFailure,
   timeoutFailure,
 } from '../../../test/fakes/FakeApi';
-import {pressButton, renderBrowse} from '../../../test/renderBrowse';
+import {pressButton} from '../../../test/interactions';
+import {renderBrowse} from '../../../test/renderBrowse';
 
 /** Leaves the sheet on a failed request for Saltwater. Later requests are accepted. */
 async function failRequest(failure: () => unknown = timeoutFailure) {

@@ -4,11 +4,11 @@ import {AccessibilityInfo} from 'react-native';
 
 import {buildQueueItem} from '../../../test/builders';
 import {errorResponse, pendingResponse} from '../../../test/fakes/FakeApi';
+import {pressButton} from '../../../test/interactions';
 import {buildUpNextItem, SERVER_TIME} from '../../../test/live';
 import {getCurrentRoute} from '../../../test/renderApp';
 import {
   neonOrchard,
-  pressButton,
   renderQueueSheet,
   saltwater,
 } from '../../../test/renderBrowse';

@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {pressButton, renderQueueSheet} from '../../../test/renderBrowse';
+import {pressButton} from '../../../test/interactions';
+import {renderQueueSheet} from '../../../test/renderBrowse';
 
 describe('a change while the sheet is open', () => {
   test('to paid withdraws Confirm until the price is reviewed', async () => {

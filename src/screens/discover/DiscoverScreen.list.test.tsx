@@ -5,10 +5,10 @@ import {
   buildVenueAt,
   createLocation,
   getListedNames,
-  pressButton,
   renderDiscover,
 } from '../../../test/discoverFixtures';
 import {errorResponse, pendingResponse} from '../../../test/fakes/FakeApi';
+import {pressButton} from '../../../test/interactions';
 import {getCurrentRoute} from '../../../test/renderApp';
 
 const LOUNGE = buildVenueAt('Harbour Lounge', 120);

@@ -6,12 +6,12 @@ import {
   buildVenueAt,
   createLocation,
   getListedNames,
-  pressButton,
   renderDiscover,
   searchAreaForBath,
 } from '../../../test/discoverFixtures';
 import {pendingResponse} from '../../../test/fakes/FakeApi';
 import type {FakeLocation} from '../../../test/fakes/FakeLocation';
+import {pressButton, pressTab} from '../../../test/interactions';
 import {restartApp} from '../../../test/renderApp';
 
 const VENUES = [
@@ -94,7 +94,7 @@ test('centers the map on the last searched place when permission is denied', asy
   await restartApp({services: {location: createLocation({failure: 'denied'})}});
   await screen.findByText('No venues in Bath yet.');
 
-  fireEvent.press(screen.getByRole('tab', {name: 'Map'}));
+  await pressTab('Map');
 
   expect(screen.getByTestId('fake-map').props.cameraTarget.center).toEqual({
     lat: 51.381,

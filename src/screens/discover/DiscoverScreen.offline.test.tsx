@@ -3,11 +3,11 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {
   buildVenueAt,
   getListedNames,
-  pressButton,
   renderDiscover,
   searchAreaForBath,
   typeInto,
 } from '../../../test/discoverFixtures';
+import {pressButton} from '../../../test/interactions';
 import {restartApp} from '../../../test/renderApp';
 
 const LOUNGE = buildVenueAt('Harbour Lounge', 120);

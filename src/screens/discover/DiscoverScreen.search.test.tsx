@@ -1,11 +1,9 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {BackHandler} from 'react-native';
 
 import {
   BATH,
   buildVenueAt,
   getListedNames,
-  pressButton,
   renderDiscover,
   searchAreaForBath,
   typeInto,
@@ -15,6 +13,7 @@ import {
   type FakeRequest,
   pendingResponse,
 } from '../../../test/fakes/FakeApi';
+import {installFakeBackButton, pressButton} from '../../../test/interactions';
 import {restartApp} from '../../../test/renderApp';
 
 const LOUNGE = buildVenueAt('Harbour Lounge', 120);
@@ -197,12 +196,11 @@ describe('area search', () => {
   });
 
   test('closes on the hardware back button', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const pressBack = installFakeBackButton();
     await renderDiscover([LOUNGE]);
     fireEvent(screen.getByLabelText('Search area'), 'focus');
-    const handleBackPress = addListener.mock.lastCall?.[1] as () => boolean;
 
-    act(() => void handleBackPress());
+    await pressBack();
 
     expect(await screen.findByText('Harbour Lounge')).toBeOnTheScreen();
   });

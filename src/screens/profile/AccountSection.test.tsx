@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 
 import {
@@ -13,15 +13,9 @@ import {
   pendingResponse,
   timeoutFailure,
 } from '../../../test/fakes/FakeApi';
+import {pressButton, pressTab} from '../../../test/interactions';
 import {renderApp, restartApp, type TestOptions} from '../../../test/renderApp';
 import {signedIn, signedOut} from '../../features/auth/sessionSlice';
-
-/** A sheet's button comes after the row of the same name. */
-async function pressButton(name: string) {
-  const buttons = await screen.findAllByRole('button', {name});
-  fireEvent.press(buttons[buttons.length - 1]);
-  await act(async () => {});
-}
 
 async function openSheet(rowName: string, options: TestOptions = {}) {
   const context = await renderApp({
@@ -92,7 +86,7 @@ describe('Log out', () => {
     api.on('GET /me/requests', pendingResponse);
 
     await act(async () => store.dispatch(signedIn({token: 'token-2'})));
-    fireEvent.press(screen.getByRole('tab', {name: 'Profile'}));
+    await pressTab('Profile');
     await screen.findByText('No purchases yet');
 
     expect(screen.queryByText(/Mira|7 credits|Saltwater/)).toBeNull();

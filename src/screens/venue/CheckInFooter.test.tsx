@@ -6,7 +6,6 @@ import {buildCheckIn, buildMe, buildVenueDetail} from '../../../test/builders';
 import {
   createLocation,
   getCoordinatesNorth,
-  pressButton,
 } from '../../../test/discoverFixtures';
 import {
   errorResponse,
@@ -17,6 +16,7 @@ import {
   DEFAULT_POSITION,
   type FakeLocation,
 } from '../../../test/fakes/FakeLocation';
+import {pressButton} from '../../../test/interactions';
 import {getCurrentRoute, renderApp} from '../../../test/renderApp';
 import type {Me} from '../../api/types';
 import type {PositionResult} from '../../services/location';

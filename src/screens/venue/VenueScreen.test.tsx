@@ -1,16 +1,13 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {buildVenueDetail} from '../../../test/builders';
-import {
-  buildVenueAt,
-  pressButton,
-  renderDiscover,
-} from '../../../test/discoverFixtures';
+import {buildVenueAt, renderDiscover} from '../../../test/discoverFixtures';
 import {
   errorResponse,
   pendingResponse,
   type RouteHandler,
 } from '../../../test/fakes/FakeApi';
+import {pressButton} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 
 const DAY_MS = 86_400_000;

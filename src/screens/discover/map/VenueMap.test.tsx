@@ -6,12 +6,12 @@ import {
   buildVenueAt,
   createLocation,
   getCoordinatesNorth,
-  pressButton,
   renderDiscover,
   searchAreaForBath,
   typeInto,
 } from '../../../../test/discoverFixtures';
 import type {FakeRequest} from '../../../../test/fakes/FakeApi';
+import {pressButton, pressTab} from '../../../../test/interactions';
 import {getCurrentRoute, type TestOptions} from '../../../../test/renderApp';
 import type {Venue} from '../../../api/types';
 
@@ -22,7 +22,7 @@ const LANTERN = buildVenueAt('The Old Lantern', 600, {online: false});
 async function renderMap(venues: Venue[], options?: TestOptions) {
   const context = await renderDiscover(venues, options);
   await screen.findAllByText(/ · \d+$|^No venues/);
-  fireEvent.press(screen.getByRole('tab', {name: 'Map'}));
+  await pressTab('Map');
   return context;
 }
 
