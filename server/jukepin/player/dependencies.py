@@ -10,11 +10,22 @@ from fastapi.security import HTTPBearer
 
 from jukepin.bearer import read_bearer_token
 from jukepin.body_limit import set_body_limit
-from jukepin.errors import UnauthorizedError, describe_errors
+from jukepin.errors import BodyTooLargeError, UnauthorizedError, describe_errors
 from jukepin.resources import get_resources
 from jukepin.venues.player_keys import authenticate_player
 
 PLAYER_BODY_LIMIT_BYTES = 32 * 1024 * 1024
+MAX_JSON_VALUE_COUNT = 2_000_000
+
+
+class PlayerRequest(Request):
+    async def json(self) -> Any:
+        """Bound the parser's memory: 32 MB of `{},` would become 900 MB of objects."""
+        body = await self.body()
+        # Every nested value follows one of these bytes, so their count is an upper bound.
+        if sum(map(body.count, b",[{")) > MAX_JSON_VALUE_COUNT:
+            raise BodyTooLargeError(f"The request body exceeds {MAX_JSON_VALUE_COUNT} JSON values")
+        return await super().json()
 
 
 class PlayerRoute(APIRoute):
@@ -28,7 +39,7 @@ class PlayerRoute(APIRoute):
             player = await authenticate_player(resources, read_bearer_token(request))
             request.state.venue_id = player.venue_id
             set_body_limit(request.scope, PLAYER_BODY_LIMIT_BYTES)
-            return await handle_request(request)
+            return await handle_request(PlayerRequest(request.scope, request.receive))
 
         return handle_authenticated_request
 

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.drivers import read_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -35,6 +37,17 @@ async def test_refuses_a_player_body_over_32_mb(player):
     body = b" " * (32 * 1024 * 1024 + 1)
 
     response = await player.request("POST", "/player/heartbeat", JSON_HEADERS, content=body)
+
+    assert read_error(response) == (413, "body_too_large")
+
+
+@pytest.mark.parametrize(
+    "values", [b"{}," * 1_000_000, b"1," * 2_000_000], ids=["objects", "numbers"]
+)
+async def test_refuses_a_player_body_of_over_2_million_values(player, values):
+    body = b'{"tracks": [' + values + b"null]}"
+
+    response = await player.request("POST", "/player/tracks/upsert", JSON_HEADERS, content=body)
 
     assert read_error(response) == (413, "body_too_large")
 
