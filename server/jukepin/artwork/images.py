@@ -13,7 +13,8 @@ MAX_MEGAPIXELS = 40
 CARD_SIZE_PX = 960
 LIST_SIZE_PX = 192
 WEBP_QUALITY = 82
-PALETTE_COLOR_COUNT = 6
+PALETTE_COLOR_COUNT = 8
+GRAY_WEIGHT = 8
 BACKGROUND_COLOR = "white"
 UPRIGHT_ORIENTATION = 1
 
@@ -87,7 +88,12 @@ def _encode_webp(image: Image.Image) -> bytes:
 
 
 def _find_dominant_color(image: Image.Image) -> str:
-    palette_image = image.quantize(PALETTE_COLOR_COUNT, Image.Quantize.MAXCOVERAGE)
-    pixel_counts = palette_image.histogram()
-    offset = 3 * pixel_counts.index(max(pixel_counts))
-    return bytes((palette_image.getpalette() or [])[offset : offset + 3]).hex()
+    """Weight each color's area by its chroma, since a black or gray background tints nothing."""
+    palette_image = image.quantize(PALETTE_COLOR_COUNT, Image.Quantize.MEDIANCUT)
+    palette = bytes(palette_image.getpalette() or [])
+    colors = [palette[offset : offset + 3] for offset in range(0, len(palette), 3)]
+    weights = [
+        pixel_count * (max(color) - min(color) + GRAY_WEIGHT)
+        for color, pixel_count in zip(colors, palette_image.histogram(), strict=False)
+    ]
+    return colors[weights.index(max(weights))].hex()

@@ -94,6 +94,15 @@ def test_fills_transparency_with_white():
     assert card.getpixel((32, 32)) == approximate_color((255, 255, 255))
 
 
+def test_the_dominant_color_prefers_a_small_vivid_area_to_a_black_background():
+    image = Image.new("RGB", (100, 100), (0, 0, 0))
+    image.paste(RED, (0, 0, 100, 20))
+
+    color = tuple(bytes.fromhex(encode_artwork(encode_image(image)).color_hex))
+
+    assert color == approximate_color(RED)
+
+
 def test_the_dominant_color_covers_the_largest_area():
     image = Image.new("RGB", (100, 100), RED)
     image.paste(BLUE, (0, 30, 100, 100))
