@@ -3,6 +3,7 @@ import {ScrollView, useWindowDimensions, View} from 'react-native';
 
 import {createThemedStyles, spacing} from '../../src/theme';
 import {Controls} from './Controls';
+import {usePreviewSettings} from './settings';
 
 const SCREEN_WIDTH = 390;
 const SCREEN_HEIGHT = 844;
@@ -17,12 +18,14 @@ const PHONE_HEIGHT = SCREEN_HEIGHT + 2 * BEZEL_WIDTH;
 export function FramedPhone() {
   const styles = useStyles();
   const {height} = useWindowDimensions();
+  const {fontScale} = usePreviewSettings();
   const scale = Math.min(1, (height - spacing.xxxl) / PHONE_HEIGHT);
 
   return (
     <View style={styles.page}>
       <View style={[styles.bezel, {transform: [{scale}]}]}>
-        <iframe title="Jukepin" src="/" style={screenStyle} />
+        {/* A new key restarts the app, which reads the font scale once. */}
+        <iframe key={fontScale} title="Jukepin" src="/" style={screenStyle} />
         <View style={styles.cameraCutout} />
       </View>
       <ScrollView style={styles.panel} contentContainerStyle={styles.controls}>

@@ -20,7 +20,9 @@ export function SystemBars() {
           {height: insets.top},
           hasNotch && styles.notchedStatusBar,
         ]}>
-        <Text variant={hasNotch ? 'item' : 'caption'}>9:41</Text>
+        <Text variant={hasNotch ? 'item' : 'caption'} allowFontScaling={false}>
+          9:41
+        </Text>
         <View style={styles.indicators}>
           <Icon name={isOnline ? 'signal' : 'airplane'} size={16} />
           {isOnline && <Icon name="wifi" size={16} />}

@@ -2,12 +2,14 @@ import './styles.css';
 
 import {registerRootComponent} from 'expo';
 import {useFonts} from 'expo-font';
-import {useWindowDimensions} from 'react-native';
+import {Dimensions, useWindowDimensions} from 'react-native';
 
 import {fonts} from '../../src/theme';
+import {batchColorSchemeChanges} from './colorScheme';
+import {emulateFontScale} from './fontScale';
 import {FramedPhone} from './FramedPhone';
 import {Phone} from './Phone';
-import {isInsideFrame} from './settings';
+import {isInsideFrame, previewSettings} from './settings';
 
 const MIN_FRAMED_WINDOW_WIDTH = 760;
 
@@ -30,6 +32,15 @@ console.warn = (...values: unknown[]) => {
   }
 };
 
+function isPhoneWindow(width: number): boolean {
+  return isInsideFrame || width < MIN_FRAMED_WINDOW_WIDTH;
+}
+
+batchColorSchemeChanges();
+if (isPhoneWindow(Dimensions.get('window').width)) {
+  emulateFontScale(previewSettings.get().fontScale);
+}
+
 function Preview() {
   const [areFontsLoaded] = useFonts(FONT_FILES);
   const {width} = useWindowDimensions();
@@ -37,11 +48,7 @@ function Preview() {
   if (!areFontsLoaded) {
     return null;
   }
-  return isInsideFrame || width < MIN_FRAMED_WINDOW_WIDTH ? (
-    <Phone />
-  ) : (
-    <FramedPhone />
-  );
+  return isPhoneWindow(width) ? <Phone /> : <FramedPhone />;
 }
 
 registerRootComponent(Preview);

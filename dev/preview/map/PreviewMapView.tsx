@@ -21,7 +21,7 @@ const CITY_ORIGIN = {
 const DRAG_THRESHOLD_PT = 4;
 const WHEEL_DELTA_PER_ZOOM_LEVEL = 240;
 /** Markers this far outside the map may still overlap its edge. */
-const MARKER_MARGIN_PT = 40;
+const MARKER_MARGIN_PT = 70;
 
 /** The pointer's offset from the map's center, whatever the frame's scale. */
 function getPointerOffset(event: MouseEvent<HTMLElement>): Point {

@@ -37,7 +37,8 @@ export function usePreviewCamera({
   useEffect(() => {
     const timer = setTimeout(() => reportIdle(camera), IDLE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [camera]);
+    // A new target means that the camera is about to move, so it is not idle.
+  }, [camera, cameraTarget]);
 
   const applyGesture = useCallback(
     (transform: (current: MapCamera) => MapCamera) => {
