@@ -17,6 +17,7 @@ import {
 import {Icon, type IconName} from './Icon';
 import {PressableScale} from './PressableScale';
 import {Text} from './Text';
+import {useLayoutMode} from './useLayoutMode';
 
 export type ButtonVariant =
   'primary' | 'secondary' | 'tinted' | 'ghost' | 'danger';
@@ -39,7 +40,7 @@ const labelColors: Record<ButtonVariant, ColorName> = {
   secondary: 'text',
   tinted: 'accentText',
   ghost: 'textSecondary',
-  danger: 'danger',
+  danger: 'onAccent',
 };
 
 export function Button({
@@ -56,6 +57,7 @@ export function Button({
 }: Props) {
   const styles = useStyles();
   const {colors} = useTheme();
+  const {isStacked} = useLayoutMode();
   const isLarge = size === 'large';
   const labelColor = disabled ? 'textMuted' : labelColors[variant];
   const disabledStyle = isLarge ? styles.disabledLarge : styles.disabledSmall;
@@ -73,12 +75,13 @@ export function Button({
           styles.body,
           styles[size],
           styles[variant],
+          isStacked && styles.compact,
           disabled && variant !== 'ghost' && disabledStyle,
         ]}>
         {loading && (
           <ActivityIndicator aria-hidden color={colors[labelColor]} />
         )}
-        {!loading && icon && (
+        {!loading && icon && !isStacked && (
           <Icon name={icon} size={isLarge ? 22 : 16} color={labelColor} />
         )}
         <Text
@@ -121,6 +124,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
+  compact: {paddingHorizontal: spacing.md},
   primary: {backgroundColor: colors.accent},
   secondary: {
     backgroundColor: colors.surfaceRaised,
@@ -128,7 +132,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   tinted: getToneTint(colors, 'accent'),
   ghost: {minHeight: MIN_TOUCH_TARGET},
-  danger: getToneTint(colors, 'danger'),
+  danger: {backgroundColor: colors.destructive},
   disabledLarge: {backgroundColor: colors.fill, borderColor: 'transparent'},
   disabledSmall: {backgroundColor: 'transparent', borderColor: colors.border},
   label: {flexShrink: 1},

@@ -9,7 +9,7 @@ import {
   spacing,
 } from '../theme';
 import {formatCount} from '../utils/format';
-import {CREDIT_ICON, Icon} from './Icon';
+import {Coin} from './Coin';
 import {PressableScale} from './PressableScale';
 import {Text} from './Text';
 
@@ -21,7 +21,7 @@ export function CreditBadge({balance, onPress}: Props) {
   const label = t('common.creditBalance', {count: balance});
   const badge = (
     <View style={styles.badge}>
-      <Icon name={CREDIT_ICON} size={18} color="credit" />
+      <Coin size={17} />
       <Text
         weight="extraBold"
         color="credit"

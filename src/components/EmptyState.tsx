@@ -109,6 +109,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     fontSize: 22,
     lineHeight: 28,
   },
-  message: {maxWidth: '100%', paddingHorizontal: spacing.sm},
+  message: {width: '100%', maxWidth: 296},
   action: {maxWidth: '100%', marginTop: 14},
 }));

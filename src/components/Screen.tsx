@@ -9,6 +9,7 @@ import {
 import {type Edge, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, spacing, useTheme, withAlpha} from '../theme';
+import {BottomFade} from './BottomFade';
 
 type Props = {
   children: ReactNode;
@@ -55,7 +56,12 @@ export function Screen({
         style={styles.content}>
         <View style={[styles.content, style]}>{children}</View>
       </KeyboardAvoidingView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={styles.footer}>
+          <BottomFade />
+          {footer}
+        </View>
+      ) : null}
     </View>
   );
 }

@@ -6,6 +6,9 @@ import {spacing} from '../theme';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
+/** A header stays on screen, so it grows less than the content, as the system's bars do. */
+const MAX_FONT_SCALE = 1.3;
+
 type Props = {
   title: string;
   subtitle?: string;
@@ -35,7 +38,11 @@ export function ScreenHeader({
         onPress={onBack}
       />
       <View style={styles.titles}>
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </Text>
         {subtitle ? (
@@ -43,7 +50,7 @@ export function ScreenHeader({
             variant="caption"
             color="textSecondary"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}>
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

@@ -14,7 +14,11 @@ type Props = {
 export function SectionHeader({title, detail, action, style}: Props) {
   return (
     <View style={[styles.header, style]}>
-      <Text role="heading" variant="overline" color="textSecondary">
+      <Text
+        role="heading"
+        variant="overline"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.6}>
         {title}
       </Text>
       {detail ? (
@@ -23,6 +27,7 @@ export function SectionHeader({title, detail, action, style}: Props) {
           color="textSecondary"
           align="right"
           numberOfLines={1}
+          maxFontSizeMultiplier={1.6}
           style={styles.detail}>
           {detail}
         </Text>
@@ -39,7 +44,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.lg,
+    paddingVertical: spacing.xs,
   },
   detail: {flex: 1},
-  action: {alignItems: 'flex-end', marginVertical: -spacing.xs},
+  action: {alignItems: 'flex-end', marginVertical: -spacing.sm},
 });

@@ -53,6 +53,7 @@ export function Sheet({
   const wasVisibleRef = useRef(false);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight > viewportHeight + 1;
   const {backdropOpacity, dragGesture, slideTo, translateY} = useSheetMotion(
     dismissible,
     onDismiss,
@@ -124,12 +125,12 @@ export function Sheet({
             {/* Content that fits must not scroll, or it would take the drag. */}
             <ScrollView
               bounces={false}
-              scrollEnabled={contentHeight > viewportHeight + 1}
+              scrollEnabled={isScrollable}
               onLayout={event =>
                 setViewportHeight(event.nativeEvent.layout.height)
               }
               onContentSizeChange={(_width, height) => setContentHeight(height)}
-              style={styles.viewport}
+              style={[styles.viewport, isScrollable && styles.scrollable]}
               contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
@@ -165,6 +166,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: withAlpha(colors.textMuted, 0.45),
   },
   viewport: {flexGrow: 0},
+  // A shadow, since a border would change the height that decides `isScrollable`.
+  scrollable: {boxShadow: `0 1px 0 ${colors.border}`},
   content: {
     gap: 14,
     paddingHorizontal: spacing.screen,

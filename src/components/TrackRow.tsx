@@ -7,6 +7,7 @@ import {Artwork, type ArtworkSource} from './Artwork';
 import {getCoverRadius} from './cover/Cover';
 import {Skeleton} from './Skeleton';
 import {Text} from './Text';
+import {useLayoutMode} from './useLayoutMode';
 
 const DEFAULT_ARTWORK_SIZE = 52;
 
@@ -15,7 +16,6 @@ type TrackRowProps = {
   /** Defaults to the artist. */
   subtitle?: ReactNode;
   artworkSize?: number;
-  titleLineCount?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
   highlighted?: boolean;
@@ -26,7 +26,6 @@ export function TrackRow({
   track,
   subtitle,
   artworkSize = DEFAULT_ARTWORK_SIZE,
-  titleLineCount = 1,
   leading,
   trailing,
   highlighted = false,
@@ -34,21 +33,28 @@ export function TrackRow({
 }: TrackRowProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {isNarrow, isStacked} = useLayoutMode();
 
   return (
     <View style={[styles.row, style]}>
       {highlighted && <View style={styles.highlight} />}
       {leading}
       <Artwork track={track} size={artworkSize} />
-      <View accessible style={styles.text}>
-        <Text variant="item" numberOfLines={titleLineCount}>
-          {track.title}
-        </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {subtitle ?? (track.artist || t('common.unknownArtist'))}
-        </Text>
+      <View style={isStacked ? styles.stackedDetails : styles.details}>
+        <View accessible style={!isStacked && styles.text}>
+          <Text variant="item" numberOfLines={isNarrow ? 2 : 1}>
+            {track.title}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {subtitle ?? (track.artist || t('common.unknownArtist'))}
+          </Text>
+        </View>
+        {isStacked ? (
+          <View style={styles.stackedTrailing}>{trailing}</View>
+        ) : (
+          trailing
+        )}
       </View>
-      {trailing}
     </View>
   );
 }
@@ -99,6 +105,14 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: radii.field,
     borderWidth: 1,
   },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  stackedDetails: {flex: 1, gap: 2},
+  stackedTrailing: {alignItems: 'flex-start'},
   text: {flex: 1},
   skeletonText: {gap: spacing.sm},
 }));

@@ -1,9 +1,11 @@
 export {AnnouncedBanner} from './AnnouncedBanner';
 export {Artwork, getTrackColor} from './Artwork';
 export {Banner, type BannerProps} from './Banner';
+export {BottomFade} from './BottomFade';
 export {Button, type ButtonVariant} from './Button';
 export {Card, Divider} from './Card';
 export {Chip} from './Chip';
+export {Coin, COIN_COLOR} from './Coin';
 export {ConfirmSheet} from './ConfirmSheet';
 export {Cover} from './cover/Cover';
 export {getCoverColor} from './cover/design';
@@ -29,4 +31,5 @@ export {ModeTag, Tag} from './Tag';
 export {Text} from './Text';
 export {type Action, TextLink} from './TextLink';
 export {TrackRow, TrackRowSkeleton} from './TrackRow';
+export {useLayoutMode} from './useLayoutMode';
 export {useReducedMotion} from './useReducedMotion';

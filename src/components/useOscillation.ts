@@ -12,8 +12,8 @@ function subscribeToAppState(listener: () => void): () => void {
 export function useOscillation(
   periodMs: number,
   isPaused = false,
-): Animated.Value {
-  const [value] = useState(() => new Animated.Value(0));
+): Animated.AnimatedInterpolation<number> {
+  const [phase] = useState(() => new Animated.Value(0));
   const isReducedMotion = useReducedMotion();
   const isInBackground = useSyncExternalStore(
     subscribeToAppState,
@@ -25,21 +25,23 @@ export function useOscillation(
     if (!isRunning) {
       return;
     }
-    const halfPeriod = {
-      duration: periodMs / 2,
-      easing: Easing.linear,
-      isInteraction: false,
-      useNativeDriver: true,
-    };
+    // Only a loop of one timing repeats without the JavaScript thread.
     const animation = Animated.loop(
-      Animated.sequence([
-        Animated.timing(value, {...halfPeriod, toValue: 1}),
-        Animated.timing(value, {...halfPeriod, toValue: 0}),
-      ]),
+      Animated.timing(phase, {
+        toValue: 1,
+        duration: periodMs,
+        easing: Easing.linear,
+        isInteraction: false,
+        useNativeDriver: true,
+      }),
     );
     animation.start();
-    return () => animation.stop();
-  }, [isRunning, periodMs, value]);
+    return () => {
+      animation.stop();
+      // A native loop restarts from the value that it began with.
+      phase.setValue(0);
+    };
+  }, [isRunning, periodMs, phase]);
 
-  return value;
+  return phase.interpolate({inputRange: [0, 0.5, 1], outputRange: [0, 1, 0]});
 }

@@ -69,11 +69,14 @@ describe.each([
     });
   });
 
-  test('the main button has enough contrast', () => {
-    expect(
-      calculateContrast(colors.onAccent, colors.accent),
-    ).toBeGreaterThanOrEqual(MIN_CONTRAST);
-  });
+  test.each(['accent', 'destructive'] as const)(
+    'a button filled with %s has enough contrast',
+    fill => {
+      expect(
+        calculateContrast(colors.onAccent, colors[fill]),
+      ).toBeGreaterThanOrEqual(MIN_CONTRAST);
+    },
+  );
 });
 
 test('withAlpha pads a small alpha to two digits', () => {

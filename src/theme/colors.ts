@@ -16,7 +16,10 @@ export const darkColors = {
   credit: '#F5B84B',
   creditFill: '#F5B84B1F',
   success: '#4ED394',
+  successFill: '#4ED3941F',
   danger: '#FF8577',
+  dangerFill: '#FF6A5A1F',
+  destructive: '#CF3826',
   pinOnline: '#3D7BFF',
   pinOffline: '#69717F',
 };
@@ -42,7 +45,10 @@ export const lightColors: Colors = {
   credit: '#855400',
   creditFill: '#FFBE3D3D',
   success: '#116B43',
+  successFill: '#2FD98A2B',
   danger: '#B3301F',
+  dangerFill: '#FF5A4A1F',
+  destructive: '#C4321F',
   pinOnline: '#3D7BFF',
   pinOffline: '#69717F',
 };
@@ -77,7 +83,7 @@ export function getTint(hexColor: string): Tint {
 }
 
 export function getToneTint(colors: Colors, tone: Tone): Tint {
-  // These two text colors turn grey when diluted, so their tints have a brighter base.
+  // Text colors turn grey when diluted, so each fill has a brighter base.
   if (tone === 'accent') {
     return {
       backgroundColor: colors.accentFill,
@@ -90,5 +96,8 @@ export function getToneTint(colors: Colors, tone: Tone): Tint {
       borderColor: withAlpha(CREDIT_BORDER_BASE, 0.36),
     };
   }
-  return getTint(colors[toneColorNames[tone]]);
+  const tint = getTint(colors[toneColorNames[tone]]);
+  return tone === 'neutral'
+    ? tint
+    : {...tint, backgroundColor: colors[`${tone}Fill`]};
 }

@@ -96,6 +96,7 @@ export function useVenueMap({
 
   return {
     cameraTarget,
+    zoom: camera.zoom,
     /** Set when venues are loaded but none of them is in view. */
     nearestHiddenVenue: isViewEmpty ? nearestVenue : undefined,
     groups: isSelectionClustered

@@ -6,7 +6,7 @@ export const auth = {
   signingIn: 'Signing you in…',
   cancelledTitle: 'Sign-in cancelled',
   cancelledMessage: 'Register or sign in whenever you’re ready.',
-  failedTitle: 'We couldn’t sign you in',
+  failedTitle: 'Couldn’t sign you in',
   browserFailed: 'The sign-in page didn’t open. Check that you have a browser.',
   expiredTitle: 'Your session expired',
   expiredMessage: 'Sign in again. Your credits are safe.',

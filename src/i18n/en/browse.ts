@@ -35,8 +35,8 @@ export const browse = {
   offlineMessage: 'Queueing is paused until you reconnect.',
   offlineEmptyMessage: 'The music comes back as soon as you reconnect.',
   refreshFailedTitle: 'This list may be out of date',
-  nextPageFailedTitle: 'More tracks didn’t load',
-  loadFailedTitle: 'The music didn’t load',
+  nextPageFailedTitle: 'Couldn’t load more tracks',
+  loadFailedTitle: 'Couldn’t load the music',
   noMatch: {
     title: 'No tracks match',
     query: 'Nothing in this playlist matches “{{query}}”.',

@@ -14,11 +14,11 @@ export const credits = {
   actions: {
     buy_one: 'Buy {{count}} credit for {{price}}',
     buy_other: 'Buy {{count}} credits for {{price}}',
-    paying: 'Waiting for payment',
-    verifying: 'Adding your credits',
+    paying: 'Waiting for payment…',
+    verifying: 'Adding your credits…',
     retryDelivery: 'Add my credits',
     restore: 'Restore purchases',
-    restoring: 'Checking your purchases',
+    restoring: 'Checking your purchases…',
     done: 'Done',
   },
   success: {

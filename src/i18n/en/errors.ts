@@ -1,5 +1,5 @@
 export const errors = {
-  loadFailedTitle: 'That didn’t load',
+  loadFailedTitle: 'Couldn’t load this',
   timeout: 'That took too long. Try again.',
   network: 'We can’t reach Jukepin. Check your connection and try again.',
   unexpected: 'Something went wrong on our side. Try again in a moment.',

@@ -1,7 +1,7 @@
 export const live = {
   checkedIn: 'Checked in',
   browse: 'Browse music',
-  loadFailedTitle: 'We couldn’t load the queue',
+  loadFailedTitle: 'Couldn’t load the queue',
   notCheckedIn: {
     title: 'You’re not checked in',
     message:

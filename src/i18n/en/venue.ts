@@ -27,6 +27,7 @@ export const venue = {
     showAll: 'Full week',
     showFewer: 'Show less',
     empty: 'Nothing scheduled for the week ahead.',
+    loadFailed: 'Couldn’t load the schedule',
     unavailable: 'The schedule will load when you reconnect.',
   },
   checkIn: {

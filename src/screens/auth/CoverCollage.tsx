@@ -57,20 +57,22 @@ export function CoverCollage() {
 
   return (
     <View aria-hidden style={styles.collage}>
-      <View style={[styles.grid, {top: -tileSize * 0.55}]}>
-        {TILE_ROWS.map((tiles, rowIndex) => (
-          <View key={rowIndex} style={styles.row}>
-            {tiles.map(([pattern, paletteIndex], columnIndex) => (
-              <Cover
-                key={columnIndex}
-                id={`${rowIndex}-${columnIndex}`}
-                pattern={pattern}
-                paletteIndex={paletteIndex}
-                size={tileSize}
-              />
-            ))}
-          </View>
-        ))}
+      <View style={styles.clip}>
+        <View style={[styles.grid, {top: -tileSize * 0.55}]}>
+          {TILE_ROWS.map((tiles, rowIndex) => (
+            <View key={rowIndex} style={styles.row}>
+              {tiles.map(([pattern, paletteIndex], columnIndex) => (
+                <Cover
+                  key={columnIndex}
+                  id={`${rowIndex}-${columnIndex}`}
+                  pattern={pattern}
+                  paletteIndex={paletteIndex}
+                  size={tileSize}
+                />
+              ))}
+            </View>
+          ))}
+        </View>
       </View>
       {/* Keeps the status bar legible. */}
       <LinearGradient
@@ -96,7 +98,9 @@ export function CoverCollage() {
 }
 
 const styles = StyleSheet.create({
-  collage: {flex: 1, alignItems: 'center', overflow: 'hidden'},
+  collage: {flex: 1},
+  // Ends inside the opaque part of the fade, where its edge cannot show as a hairline.
+  clip: {flex: 1, alignItems: 'center', marginBottom: 2, overflow: 'hidden'},
   grid: {
     position: 'absolute',
     gap: spacing.md,

@@ -48,7 +48,10 @@ export function WelcomeScreen() {
           <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
             {t('auth.headline')}
           </Text>
-          <Text color="textSecondary" style={styles.tagline}>
+          <Text
+            color="textSecondary"
+            maxFontSizeMultiplier={1.5}
+            style={styles.tagline}>
             {t('auth.tagline')}
           </Text>
         </View>

@@ -1,15 +1,13 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import type {Track} from '../../api/types';
-import {Button, Text, TrackRow} from '../../components';
+import {Button, Text, TrackRow, useLayoutMode} from '../../components';
 import {selectAttempt} from '../../features/browse/queueAttemptsSlice';
 import {useAppSelector} from '../../store/hooks';
 import {spacing} from '../../theme';
 import {describeArtist, describeTrack} from './describeTrack';
-
-const NARROW_WINDOW_WIDTH = 350;
 
 export type QueueMarker = 'own' | 'queued' | 'playing';
 
@@ -35,9 +33,7 @@ export const BrowseRow = memo(function BrowseRow({
   onBuyCredits,
 }: Props) {
   const {t} = useTranslation();
-  const {width, fontScale} = useWindowDimensions();
-  // A small phone or large text leaves the title too little room for one line.
-  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
+  const {isNarrow} = useLayoutMode();
   const attempt = useAppSelector(state =>
     selectAttempt(state, {venueId, trackId: track.id}),
   );
@@ -50,7 +46,6 @@ export const BrowseRow = memo(function BrowseRow({
     <TrackRow
       track={track}
       artworkSize={isNarrow ? 44 : undefined}
-      titleLineCount={isNarrow ? 2 : 1}
       subtitle={
         marker ? (
           <>

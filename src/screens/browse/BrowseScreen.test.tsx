@@ -3,13 +3,13 @@ import {ScrollView} from 'react-native';
 
 import {buildTrack} from '../../../test/builders';
 import {errorResponse, pendingResponse} from '../../../test/fakes/FakeApi';
+import {pressButton} from '../../../test/interactions';
 import {buildUpNextItem} from '../../../test/live';
 import {
   buildTrackPage,
   findQueueButton,
   neonOrchard,
   OWN_REQUEST_PENDING,
-  pressButton,
   renderBrowse,
   saltwater,
 } from '../../../test/renderBrowse';
@@ -61,7 +61,7 @@ describe('the list', () => {
     const {api} = await renderBrowse({
       routes: {[TRACKS_ROUTE]: () => errorResponse(503, 'unavailable')},
     });
-    await screen.findByText('The music didn’t load');
+    await screen.findByText('Couldn’t load the music');
     api.on(TRACKS_ROUTE, buildTrackPage([saltwater]));
 
     await pressButton('Try again');
@@ -126,7 +126,7 @@ describe('paging', () => {
           query.cursor ? errorResponse(503, 'unavailable') : firstPage,
       },
     });
-    await screen.findByText('More tracks didn’t load');
+    await screen.findByText('Couldn’t load more tracks');
     api.on(TRACKS_ROUTE, secondPage);
 
     await pressButton('Try again');

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Card, Divider, Icon, Text} from '../../components';
+import {Card, Divider, Icon, Text, useLayoutMode} from '../../components';
 import type {QueueReview} from '../../features/browse/queueReview';
 import {createThemedStyles, spacing} from '../../theme';
 import {describeEstimate} from './queueNotices';
@@ -59,11 +59,12 @@ export function QueueTerms({review}: {review: QueueReview}) {
 
 function TermRow({label, value}: {label: string; value: string}) {
   const styles = useStyles();
+  const {isStacked} = useLayoutMode();
 
   return (
     <View accessible style={styles.row}>
       <Text color="textSecondary">{label}</Text>
-      <Text weight="bold" align="right" style={styles.value}>
+      <Text weight="bold" style={!isStacked && styles.value}>
         {value}
       </Text>
     </View>
@@ -80,11 +81,12 @@ const useStyles = createThemedStyles(({colors, isDark}) => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'space-between',
     alignItems: 'center',
     columnGap: spacing.sm,
     paddingVertical: 14,
   },
-  value: {flexGrow: 1},
+  value: {flexGrow: 1, textAlign: 'right'},
   footnote: {
     flexDirection: 'row',
     alignItems: 'center',

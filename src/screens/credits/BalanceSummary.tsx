@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {Text} from '../../components';
+import {Coin, Text} from '../../components';
 import {spacing} from '../../theme';
 import {formatCount} from '../../utils/format';
-import {Coin} from './Coin';
 
 const MIN_STACKED_WINDOW_HEIGHT = 780;
 

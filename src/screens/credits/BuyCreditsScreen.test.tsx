@@ -9,6 +9,7 @@ import {
 import {defaultRoutes} from '../../../test/fakes/defaultRoutes';
 import {FakeBilling} from '../../../test/fakes/FakeBilling';
 import {FakePurchaseServer} from '../../../test/fakes/FakePurchaseServer';
+import {pressButton} from '../../../test/interactions';
 import {
   getCurrentRoute,
   renderApp,
@@ -32,11 +33,6 @@ function renderBuyCredits(options: TestOptions = {}) {
     ...options,
     routes: {...server.routes, ...options.routes},
   });
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
 }
 
 async function findPackLabels() {
@@ -167,7 +163,7 @@ describe('buying', () => {
     await pressButton(BUY_LABEL);
 
     expect(
-      screen.getByRole('button', {name: 'Waiting for payment'}),
+      screen.getByRole('button', {name: 'Waiting for payment…'}),
     ).toBeDisabled();
   });
 
@@ -178,7 +174,7 @@ describe('buying', () => {
     await pressButton(BUY_LABEL);
 
     expect(
-      screen.getByRole('button', {name: 'Adding your credits'}),
+      screen.getByRole('button', {name: 'Adding your credits…'}),
     ).toBeDisabled();
   });
 

@@ -5,6 +5,7 @@ import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 
 import {
   Button,
+  COIN_COLOR,
   EmptyState,
   ErrorState,
   Screen,
@@ -18,7 +19,6 @@ import type {RootStackScreenProps} from '../../navigation/types';
 import {spacing} from '../../theme';
 import {BalanceSummary} from './BalanceSummary';
 import {CheckoutActions} from './CheckoutActions';
-import {COIN_COLOR} from './Coin';
 import {CreditTerms} from './CreditTerms';
 import {PackList, PackListSkeleton} from './PackList';
 import {PurchaseSuccess} from './PurchaseSuccess';

@@ -10,6 +10,7 @@ import {
   Tag,
   Text,
   triggerHaptic,
+  useLayoutMode,
 } from '../../components';
 import type {PackOffer} from '../../features/credits/packOffers';
 import {createThemedStyles, radii, spacing} from '../../theme';
@@ -63,6 +64,7 @@ type PackOptionProps = {
 function PackOption({offer, isSelected, disabled, onPress}: PackOptionProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {isStacked} = useLayoutMode();
   const title = t('common.credits', {count: offer.credits});
   const pricePerTrack = t('credits.packs.pricePerTrack', {
     price: offer.displayPricePerCredit,
@@ -96,13 +98,16 @@ function PackOption({offer, isSelected, disabled, onPress}: PackOptionProps) {
             <Text variant="heading">{title}</Text>
             {tagLabel && <Tag label={tagLabel} tone="credit" />}
           </View>
+          {isStacked && <Text variant="heading">{offer.displayPrice}</Text>}
           <Text variant="caption" color="textSecondary">
             {pricePerTrack}
           </Text>
         </View>
-        <Text variant="heading" align="right" style={styles.price}>
-          {offer.displayPrice}
-        </Text>
+        {!isStacked && (
+          <Text variant="heading" align="right" style={styles.price}>
+            {offer.displayPrice}
+          </Text>
+        )}
       </Card>
     </PressableScale>
   );

@@ -4,13 +4,14 @@ import {Animated, ScrollView, View} from 'react-native';
 
 import {
   announce,
+  Coin,
+  COIN_COLOR,
   Icon,
   Text,
   triggerHaptic,
   useReducedMotion,
 } from '../../components';
 import {createThemedStyles, radii, spacing, withAlpha} from '../../theme';
-import {Coin, COIN_COLOR} from './Coin';
 
 const COIN_SIZE = 104;
 

@@ -1,11 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {Icon, type IconName, SegmentedControl, Text} from '../../components';
+import {
+  Icon,
+  type IconName,
+  SegmentedControl,
+  Text,
+  useLayoutMode,
+} from '../../components';
 import type {DiscoverTab} from '../../features/discover/discoverSlice';
 import type {Discover} from '../../features/discover/useDiscover';
 import {spacing} from '../../theme';
-import {useIsNarrowLayout} from './useIsNarrowLayout';
 
 type Props = {
   discover: Discover;
@@ -38,7 +43,7 @@ function useOverline({area, areaVenues, locationStatus}: Discover): {
 export function DiscoverHeader({discover, tab, onTabChange}: Props) {
   const {t} = useTranslation();
   const overline = useOverline(discover);
-  const isNarrow = useIsNarrowLayout();
+  const {isNarrow} = useLayoutMode();
 
   return (
     <View style={styles.header}>
@@ -59,6 +64,7 @@ export function DiscoverHeader({discover, tab, onTabChange}: Props) {
           variant="display"
           numberOfLines={1}
           adjustsFontSizeToFit
+          allowFontScaling={!isNarrow}
           style={isNarrow && styles.narrowTitle}>
           {t('discover.title')}
         </Text>

@@ -136,9 +136,12 @@ export function PlaceResults({search, onSelectPlace, onSelectNearMe}: Props) {
           )}
           {lastPlace && <SectionHeader title={t('discover.places.recent')} />}
           {lastPlace && renderPlace(lastPlace, 'history')}
-          <Text color="textSecondary" style={styles.hint}>
-            {t('discover.places.hint')}
-          </Text>
+          <View style={styles.hint}>
+            <Icon name="city-variant-outline" size={44} color="textMuted" />
+            <Text color="textSecondary" align="center">
+              {t('discover.places.hint')}
+            </Text>
+          </View>
         </>
       ) : (
         <>
@@ -168,5 +171,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: getTint(colors.pinOnline).backgroundColor,
   },
   text: {flex: 1},
-  hint: {marginTop: spacing.md},
+  hint: {alignItems: 'center', gap: spacing.sm, marginTop: spacing.xxxl},
 }));

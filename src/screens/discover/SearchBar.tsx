@@ -2,9 +2,8 @@ import type {Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type TextInput, View} from 'react-native';
 
-import {SearchField, TextLink} from '../../components';
+import {SearchField, TextLink, useLayoutMode} from '../../components';
 import {spacing} from '../../theme';
-import {useIsNarrowLayout} from './useIsNarrowLayout';
 
 type Props = {
   venueText: string;
@@ -28,7 +27,7 @@ export function SearchBar({
   areaInputRef,
 }: Props) {
   const {t} = useTranslation();
-  const length = useIsNarrowLayout() ? 'Short' : '';
+  const length = useLayoutMode().isNarrow ? 'Short' : '';
   const isAreaOpen = areaText !== null;
 
   return (

@@ -2,13 +2,12 @@ import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
 import type {Venue} from '../../api/types';
-import {Card} from '../../components';
+import {Card, useLayoutMode} from '../../components';
 import {
   describeVenue,
   type SummaryContext,
 } from '../../features/discover/venueSummary';
 import {spacing} from '../../theme';
-import {useIsNarrowLayout} from './useIsNarrowLayout';
 import {VenueSummary} from './VenueSummary';
 
 export const ROW_COVER_SIZE = 60;
@@ -25,7 +24,9 @@ export const VenueRow = memo(function VenueRow({
   context,
   onPress,
 }: Props) {
-  const coverSize = useIsNarrowLayout() ? NARROW_COVER_SIZE : ROW_COVER_SIZE;
+  const coverSize = useLayoutMode().isNarrow
+    ? NARROW_COVER_SIZE
+    : ROW_COVER_SIZE;
   return (
     <Card
       outlined={!venue.online}

@@ -1,22 +1,26 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Venue} from '../../api/types';
-import {Cover, Equalizer, Icon, ModeTag, Text} from '../../components';
+import {
+  Cover,
+  Equalizer,
+  Icon,
+  ModeTag,
+  Text,
+  useLayoutMode,
+} from '../../components';
 import {
   describeVenue,
   type SummaryContext,
 } from '../../features/discover/venueSummary';
 import {spacing} from '../../theme';
 
-/** From this font scale on, the name needs the row's whole width. */
-const STACKED_FONT_SCALE = 1.5;
-
 type Props = {venue: Venue; context: SummaryContext; coverSize: number};
 
 /** Offline venues differ in weight, icon and wording as well as in color. */
 export function VenueSummary({venue, context, coverSize}: Props) {
   const {status, distance} = describeVenue(venue, context);
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const {isStacked} = useLayoutMode();
   const detailColor = venue.online ? 'textSecondary' : 'textMuted';
 
   return (

@@ -1,14 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {LiveSnapshot, MeCheckIn} from '../../api/types';
-import {Button, CreditBadge, IconButton, ModeTag, Text} from '../../components';
+import {
+  Button,
+  CreditBadge,
+  IconButton,
+  ModeTag,
+  Text,
+  useLayoutMode,
+} from '../../components';
 import {useGetMeQuery} from '../../features/profile/profileApi';
 import {spacing} from '../../theme';
-
-/** Below this width, in points at normal font scale, a labelled button would crowd out the name. */
-const MIN_WIDTH_FOR_BUTTON_LABEL = 350;
 
 type Props = {
   checkIn: MeCheckIn;
@@ -19,7 +23,7 @@ type Props = {
 export function LiveHeader({checkIn, mode, onCheckOut}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {width, fontScale} = useWindowDimensions();
+  const {isNarrow} = useLayoutMode();
   const {data: me} = useGetMeQuery();
   const checkOutLabel = t('live.checkOut.action');
 
@@ -29,7 +33,11 @@ export function LiveHeader({checkIn, mode, onCheckOut}: Props) {
         <Text variant="overline" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {t('live.checkedIn')}
         </Text>
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={isNarrow ? 2 : 1}
+          maxFontSizeMultiplier={1.2}>
           {checkIn.venueName}
         </Text>
       </View>
@@ -42,7 +50,7 @@ export function LiveHeader({checkIn, mode, onCheckOut}: Props) {
           }
         />
       )}
-      {width / fontScale < MIN_WIDTH_FOR_BUTTON_LABEL ? (
+      {isNarrow ? (
         <IconButton
           icon="logout"
           accessibilityLabel={checkOutLabel}

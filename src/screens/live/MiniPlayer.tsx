@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import type {LiveSnapshot, NowPlaying} from '../../api/types';
 import {
   Artwork,
+  BottomFade,
   Cover,
   Equalizer,
   Icon,
@@ -29,13 +30,16 @@ export function MiniPlayer({onPress}: Props) {
   const {checkIn, snapshot, isStale} = useLive();
 
   return checkIn && snapshot?.online ? (
-    <MiniPlayerBar
-      venueId={checkIn.venueId}
-      venueName={checkIn.venueName}
-      snapshot={snapshot}
-      isStale={isStale}
-      onPress={onPress}
-    />
+    <>
+      <BottomFade />
+      <MiniPlayerBar
+        venueId={checkIn.venueId}
+        venueName={checkIn.venueName}
+        snapshot={snapshot}
+        isStale={isStale}
+        onPress={onPress}
+      />
+    </>
   ) : null;
 }
 
@@ -139,7 +143,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     alignItems: 'center',
     gap: spacing.md,
     marginHorizontal: 10,
-    marginTop: 6,
+    marginTop: 2,
     marginBottom: spacing.sm,
     padding: spacing.sm,
     paddingEnd: spacing.lg,

@@ -53,9 +53,6 @@ export const NowPlayingCard = memo(function NowPlayingCard({
             ) : (
               <Cover id={venueId} size={size} radius={radii.card} />
             )}
-            {isOwn && (
-              <Tag solid label={t('live.upNext.own')} style={styles.ownTag} />
-            )}
           </View>
         )}
         progress={
@@ -65,7 +62,10 @@ export const NowPlayingCard = memo(function NowPlayingCard({
             <IdleProgress />
           )
         }>
-        <StatusLabel isPlaying={nowPlaying !== null} isStale={isStale} />
+        <View style={styles.statusLine}>
+          <StatusLabel isPlaying={nowPlaying !== null} isStale={isStale} />
+          {isOwn && <Tag solid label={t('live.upNext.own')} />}
+        </View>
         <Text variant="title" numberOfLines={2}>
           {nowPlaying ? nowPlaying.track.title : t('live.betweenTracks.title')}
         </Text>
@@ -99,7 +99,7 @@ function StatusLabel({
   return (
     <View style={styles.statusLabel}>
       <Equalizer color={color} paused={state !== 'playing'} />
-      <Text variant="overline" color={color}>
+      <Text variant="overline" color={color} maxFontSizeMultiplier={1.4}>
         {t(`live.nowPlaying.status.${state}`)}
       </Text>
     </View>
@@ -109,15 +109,16 @@ function StatusLabel({
 const useStyles = createThemedStyles(({colors}) => ({
   artwork: {
     borderRadius: radii.card,
-    boxShadow: `0 16px 32px -10px ${colors.scrim}`,
+    // The outline separates dark artwork from its own tint.
+    boxShadow: `0 0 0 1px ${colors.border}, 0 16px 32px -10px ${colors.scrim}`,
   },
   stale: {opacity: 0.55},
-  ownTag: {
-    position: 'absolute',
-    top: spacing.sm,
-    start: spacing.sm,
-    borderWidth: 1.5,
-    borderColor: colors.onAccent,
+  statusLine: {
+    minHeight: 22,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
   },
   statusLabel: {flexDirection: 'row', alignItems: 'center', gap: 7},
 }));

@@ -1,20 +1,28 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
+import {useLayoutMode} from '../../components';
 import {spacing} from '../../theme';
 
 /** Shorter windows put the artwork beside the title, so that Up Next stays in view. */
 const MIN_STACKED_HEIGHT = 720;
 const COMPACT_ARTWORK_SIZE = 100;
+const LARGE_TEXT_ARTWORK_SIZE = 72;
 const MAX_ARTWORK_SIZE = 300;
 /** The height of everything but the artwork, with three rows of Up Next. */
 const RESERVED_HEIGHT = 634;
 const MIN_STACKED_ARTWORK_SIZE = 168;
 
-function calculateLayout(height: number): {
+function calculateLayout(
+  height: number,
+  hasLargeText: boolean,
+): {
   isCompact: boolean;
   artworkSize: number;
 } {
+  if (hasLargeText) {
+    return {isCompact: true, artworkSize: LARGE_TEXT_ARTWORK_SIZE};
+  }
   if (height < MIN_STACKED_HEIGHT) {
     return {isCompact: true, artworkSize: COMPACT_ARTWORK_SIZE};
   }
@@ -36,6 +44,7 @@ type Props = {
 export function NowPlayingLayout({renderArtwork, children, progress}: Props) {
   const {isCompact, artworkSize} = calculateLayout(
     useWindowDimensions().height,
+    useLayoutMode().isStacked,
   );
 
   return (
@@ -57,9 +66,9 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.md,
   },
-  column: {gap: spacing.lg},
+  column: {gap: spacing.md},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
   artwork: {alignSelf: 'center'},
-  details: {gap: 2},
+  details: {gap: 1},
   compactDetails: {flex: 1},
 });

@@ -1,5 +1,4 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {LinearGradient} from 'expo-linear-gradient';
 import {useCallback, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -18,7 +17,7 @@ import {
   listUpNextEntries,
   type UpNextEntry,
 } from '../../features/live/snapshotQueries';
-import {spacing, useTheme, withAlpha} from '../../theme';
+import {spacing} from '../../theme';
 import {formatCount} from '../../utils/format';
 import {NowPlayingCard} from './NowPlayingCard';
 import {UpNextRow} from './UpNextRow';
@@ -28,7 +27,6 @@ type Props = {venueId: string; snapshot: LiveSnapshot; isStale: boolean};
 
 export function UpNextList({venueId, snapshot, isStale}: Props) {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const {activePlaylist, nowPlaying, queue} = snapshot;
   const entries = useMemo(() => listUpNextEntries(snapshot), [snapshot]);
   const [shownIds] = useState(() => new Set(queue.map(item => item.id)));
@@ -76,10 +74,6 @@ export function UpNextList({venueId, snapshot, isStale}: Props) {
         ListEmptyComponent={EmptyUpNext}
         contentContainerStyle={styles.content}
       />
-      <LinearGradient
-        colors={[withAlpha(colors.background, 0), colors.background]}
-        style={styles.bottomFade}
-      />
     </WaitProvider>
   );
 }
@@ -107,15 +101,7 @@ function EmptyUpNext() {
 const styles = StyleSheet.create({
   // With the rows' own padding this makes the screen padding; a highlight extends into it.
   content: {paddingHorizontal: spacing.sm, paddingBottom: spacing.md},
-  bottomFade: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    left: 0,
-    height: spacing.md,
-    pointerEvents: 'none',
-  },
-  sectionHeader: {marginTop: 6},
+  sectionHeader: {marginTop: spacing.xs},
   inset: {marginHorizontal: spacing.md},
   emptyCard: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   emptyText: {flex: 1},

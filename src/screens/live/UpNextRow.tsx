@@ -1,17 +1,14 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Animated, StyleSheet, View} from 'react-native';
 
-import {Tag, Text, TrackRow} from '../../components';
+import {Tag, Text, TrackRow, useLayoutMode} from '../../components';
 import type {UpNextEntry} from '../../features/live/snapshotQueries';
 import {spacing} from '../../theme';
 import {useRowTransition} from './useRowTransition';
 import {WaitLabel} from './WaitLabel';
 
 export const UP_NEXT_ARTWORK_SIZE = 44;
-
-/** Below this width, in points at normal font scale, the tag goes above the wait to leave room for the title. */
-const MIN_WIDTH_FOR_INLINE_TAG = 375;
 
 type Props = UpNextEntry & {shownIds: Set<string>};
 
@@ -24,9 +21,10 @@ export const UpNextRow = memo(function UpNextRow({
   shownIds,
 }: Props) {
   const {t} = useTranslation();
-  const {width, fontScale} = useWindowDimensions();
+  const {isNarrow, isStacked} = useLayoutMode();
   const transition = useRowTransition(id, position, shownIds);
-  const isTagInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_TAG;
+  // Beside a narrow title, the tag goes above the wait.
+  const isTagInline = !isNarrow || isStacked;
 
   return (
     <Animated.View testID="up-next-row" {...transition}>
@@ -47,7 +45,7 @@ export const UpNextRow = memo(function UpNextRow({
         }
         trailing={
           <View
-            style={isTagInline ? styles.inlineDetails : styles.stackedDetails}>
+            style={isTagInline ? styles.inlineDetails : styles.columnDetails}>
             {isOwn && <Tag solid label={t('live.upNext.own')} />}
             <WaitLabel durationAheadSec={durationAheadSec} isOwn={isOwn} />
           </View>
@@ -62,9 +60,9 @@ const styles = StyleSheet.create({
   row: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    marginBottom: 2,
+    marginBottom: 3,
   },
   position: {minWidth: 18, marginHorizontal: -3},
   inlineDetails: {flexDirection: 'row', alignItems: 'center', gap: 10},
-  stackedDetails: {alignItems: 'flex-end', gap: 2},
+  columnDetails: {alignItems: 'flex-end', gap: 2},
 });

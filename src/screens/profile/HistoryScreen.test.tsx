@@ -79,7 +79,7 @@ test('shows a skeleton while the next page loads', async () => {
 
 test('retries a next page that failed', async () => {
   const {api} = await scrollToSecondPage(timeoutFailure());
-  await screen.findByText('We couldn’t load more');
+  await screen.findByText('Couldn’t load more');
   api.on(
     REQUESTS_ROUTE,
     createPagedHandler(buildPage([buildRequest('Second')])),

@@ -7,6 +7,7 @@ import {
   buildRequestRecord,
 } from '../../../test/builders';
 import {errorResponse, pendingResponse} from '../../../test/fakes/FakeApi';
+import {pressTab} from '../../../test/interactions';
 import {
   getCurrentRoute,
   renderApp,
@@ -118,7 +119,7 @@ test('labels a refunded purchase', async () => {
 
 test('retries a profile that failed to load', async () => {
   const {api} = await renderProfile({routes: {'GET /me': serverError}});
-  await screen.findByText('Your profile didn’t load');
+  await screen.findByText('Couldn’t load your profile');
   api.on('GET /me', buildMe({displayName: 'Mira'}));
 
   fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
@@ -130,7 +131,7 @@ test('retries a history that failed to load', async () => {
   const {api} = await renderProfile({
     routes: {'GET /me/requests': serverError},
   });
-  await screen.findByText('Your requests didn’t load');
+  await screen.findByText('Couldn’t load your requests');
   api.on('GET /me/requests', buildPage([buildRequestRecord()]));
 
   fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
@@ -141,13 +142,13 @@ test('retries a history that failed to load', async () => {
 test('reloads the history when the tab is selected again', async () => {
   const {api} = await renderWithRequest({status: 'pending'});
   await screen.findByText('Pending');
-  fireEvent.press(screen.getByRole('tab', {name: 'Live'}));
+  await pressTab('Live');
   api.on(
     'GET /me/requests',
     buildPage([buildRequestRecord({status: 'played'})]),
   );
 
-  fireEvent.press(screen.getByRole('tab', {name: 'Profile'}));
+  await pressTab('Profile');
 
   expect(await screen.findByText('Played')).toBeOnTheScreen();
 });

@@ -6,8 +6,7 @@ import type {Me} from '../../api/types';
 import {
   Button,
   Card,
-  CREDIT_ICON,
-  Icon,
+  Coin,
   Skeleton,
   SkeletonGroup,
   Text,
@@ -39,7 +38,7 @@ export function ProfileSummary({me, isBuyDisabled, onBuyCredits}: Props) {
       </View>
       <Card tone="credit" style={styles.balanceCard}>
         <View style={styles.balance}>
-          <Icon name={CREDIT_ICON} size={38} color="credit" />
+          <Coin size={36} />
           <View accessible style={styles.balanceText}>
             <Text variant="title">
               {t('common.credits', {count: me.creditBalance})}
@@ -120,7 +119,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xs,
+    rowGap: spacing.xs,
+    columnGap: spacing.sm,
   },
   balance: {
     flexGrow: 100,

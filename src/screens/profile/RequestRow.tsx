@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {RequestRecord} from '../../api/types';
-import {Tag, Text, TrackRow} from '../../components';
+import {Tag, Text, TrackRow, useLayoutMode} from '../../components';
 import {spacing, type Tone} from '../../theme';
 import {formatPastTime} from '../../utils/format';
 
@@ -19,6 +19,7 @@ type Props = {item: RequestRecord; now: number};
 
 export function RequestRow({item: request, now}: Props) {
   const {t} = useTranslation();
+  const {isStacked} = useLayoutMode();
 
   return (
     <View accessible>
@@ -28,7 +29,7 @@ export function RequestRow({item: request, now}: Props) {
         artworkSize={ARTWORK_SIZE}
         style={styles.track}
         trailing={
-          <View style={styles.status}>
+          <View style={isStacked ? styles.stackedStatus : styles.status}>
             <Tag
               label={t(`profile.requests.status.${request.status}`)}
               tone={STATUS_TONES[request.status]}
@@ -38,7 +39,7 @@ export function RequestRow({item: request, now}: Props) {
               variant="caption"
               weight="medium"
               color="textMuted"
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={isStacked ? 1.6 : 1.2}
               style={styles.time}>
               {formatPastTime(request.requestedAt, now)}
             </Text>
@@ -72,6 +73,13 @@ function capitalizeText(text: string): string {
 const styles = StyleSheet.create({
   track: {paddingVertical: 10},
   status: {alignItems: 'flex-end', gap: 2},
+  stackedStatus: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginVertical: 2,
+  },
   time: {fontSize: 12},
   note: {
     marginStart: ARTWORK_SIZE + spacing.md,

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Venue} from '../../api/types';
-import {Card, CREDIT_ICON, Icon, Text} from '../../components';
+import {Card, Coin, Icon, Text} from '../../components';
 import {spacing} from '../../theme';
 
 export function ModeCard({mode}: Pick<Venue, 'mode'>) {
@@ -12,7 +12,7 @@ export function ModeCard({mode}: Pick<Venue, 'mode'>) {
       {mode === 'free' ? (
         <Icon name="music-circle" size={34} color="success" />
       ) : (
-        <Icon name={CREDIT_ICON} size={34} color="credit" />
+        <Coin size={30} />
       )}
       <View accessible style={styles.text}>
         <Text weight="bold">{t(`venue.mode.${mode}Title`)}</Text>

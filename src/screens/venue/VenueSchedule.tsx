@@ -11,6 +11,8 @@ import {
   Skeleton,
   SkeletonGroup,
   Text,
+  TextLink,
+  useLayoutMode,
 } from '../../components';
 import {
   createScheduleRows,
@@ -24,13 +26,17 @@ const SKELETON_WIDTHS = [110, 80, 130] as const;
 
 function SlotRow({time, playlistName, isPlaying}: ScheduleRow) {
   const {t} = useTranslation();
+  const {isStacked} = useLayoutMode();
   const label = [time, playlistName, isPlaying && t('venue.schedule.playing')];
   return (
     <View
       accessible
       aria-label={label.filter(Boolean).join(', ')}
-      style={styles.row}>
-      <Text variant="caption" color="textSecondary" style={styles.time}>
+      style={[styles.row, isStacked && styles.stackedRow]}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        style={isStacked ? styles.stackedTime : styles.time}>
         {time}
       </Text>
       <Text weight="bold" numberOfLines={2} style={styles.playlist}>
@@ -56,14 +62,32 @@ function ScheduleSkeleton() {
   );
 }
 
+function ScheduleError({onRetry}: {onRetry: () => void}) {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.error}>
+      <Text color="textSecondary">{t('venue.schedule.loadFailed')}</Text>
+      <TextLink label={t('common.retry')} onPress={onRetry} />
+    </View>
+  );
+}
+
 type Props = {
   /** Undefined until the details have loaded. */
   detail: VenueDetail | undefined;
-  isUnreachable: boolean;
+  isOffline: boolean;
+  hasFailed: boolean;
+  onRetry: () => void;
   nowMs: number;
 };
 
-export function VenueSchedule({detail, isUnreachable, nowMs}: Props) {
+export function VenueSchedule({
+  detail,
+  isOffline,
+  hasFailed,
+  onRetry,
+  nowMs,
+}: Props) {
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const rows = detail ? createScheduleRows(detail, nowMs) : [];
@@ -80,8 +104,12 @@ export function VenueSchedule({detail, isUnreachable, nowMs}: Props) {
   };
 
   function renderContent() {
-    if (!detail && !isUnreachable) {
-      return <ScheduleSkeleton />;
+    if (!detail && !isOffline) {
+      return hasFailed ? (
+        <ScheduleError onRetry={onRetry} />
+      ) : (
+        <ScheduleSkeleton />
+      );
     }
     if (rows.length === 0) {
       return (
@@ -122,7 +150,17 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  stackedRow: {flexWrap: 'wrap', rowGap: 0},
   time: {width: '35%'},
+  stackedTime: {width: '100%'},
+  error: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   playlist: {flex: 1},
   message: {paddingVertical: 14},
 });

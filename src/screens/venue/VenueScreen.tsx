@@ -1,4 +1,3 @@
-import {LinearGradient} from 'expo-linear-gradient';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, View} from 'react-native';
@@ -7,7 +6,7 @@ import {EmptyState, ErrorState, Screen} from '../../components';
 import {useCurrentTime} from '../../features/discover/useCurrentTime';
 import {useVenue} from '../../features/venue/useVenue';
 import type {RootStackScreenProps} from '../../navigation/types';
-import {spacing, useTheme, withAlpha} from '../../theme';
+import {spacing} from '../../theme';
 import {CheckInFooter} from './CheckInFooter';
 import {ModeCard} from './ModeCard';
 import {VenueHero} from './VenueHero';
@@ -20,7 +19,6 @@ export function VenueScreen({
   route,
 }: RootStackScreenProps<'Venue'>) {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const nowMs = useCurrentTime();
   const {venue, detail, isNotFound, isOffline, error, retry} = useVenue(
@@ -42,7 +40,9 @@ export function VenueScreen({
             <ModeCard mode={venue.mode} />
             <VenueSchedule
               detail={detail}
-              isUnreachable={isOffline || error !== undefined}
+              isOffline={isOffline}
+              hasFailed={error !== undefined}
+              onRetry={retry}
               nowMs={nowMs}
             />
           </View>
@@ -86,10 +86,6 @@ export function VenueScreen({
         )
       }>
       {renderContent()}
-      <LinearGradient
-        colors={[withAlpha(colors.background, 0), colors.background]}
-        style={styles.footerFade}
-      />
       <VenueTopBar
         title={venue?.name}
         scrollOffset={scrollOffset}
@@ -100,14 +96,6 @@ export function VenueScreen({
 }
 
 const styles = StyleSheet.create({
-  footerFade: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: spacing.lg,
-    pointerEvents: 'none',
-  },
   details: {
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,

@@ -31,9 +31,14 @@ function PinGlow({size}: {size: number}) {
   );
 }
 
-type PinProps = {venue: Venue; isSelected: boolean; onPress: () => void};
+type PinProps = {
+  venue: Venue;
+  isSelected: boolean;
+  hasLabel: boolean;
+  onPress: () => void;
+};
 
-export function VenuePin({venue, isSelected, onPress}: PinProps) {
+export function VenuePin({venue, isSelected, hasLabel, onPress}: PinProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const state = venue.online ? 'online' : 'offline';
@@ -46,9 +51,24 @@ export function VenuePin({venue, isSelected, onPress}: PinProps) {
       aria-label={t(`discover.map.${state}Pin`, {name: venue.name})}
       aria-expanded={isSelected}
       onPress={onPress}
-      style={[styles.pin, {width: frameSize, height: frameSize}]}>
-      {venue.online && <PinGlow size={frameSize} />}
-      <Mark size={size} muted={!venue.online} />
+      style={styles.marker}>
+      {hasLabel && (
+        <View aria-hidden style={styles.label}>
+          <Text
+            variant="caption"
+            weight="bold"
+            color={venue.online ? 'text' : 'textMuted'}
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={styles.labelText}>
+            {venue.name}
+          </Text>
+        </View>
+      )}
+      <View style={[styles.pin, {width: frameSize, height: frameSize}]}>
+        {venue.online && <PinGlow size={frameSize} />}
+        <Mark size={size} muted={!venue.online} />
+      </View>
     </PressableScale>
   );
 }
@@ -95,6 +115,18 @@ export function PositionDot() {
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
+  marker: {alignItems: 'center'},
+  label: {
+    maxWidth: 116,
+    marginBottom: -6,
+    paddingHorizontal: 7,
+    paddingVertical: 2,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised,
+  },
+  labelText: {fontSize: 11.5, lineHeight: 15},
   pin: {alignItems: 'center', justifyContent: 'flex-end'},
   glow: {position: 'absolute'},
   clusterHalo: {padding: 4, borderRadius: radii.pill},

@@ -1,10 +1,11 @@
+import {hasRoomForLabel} from '../../../features/discover/pinLabels';
 import type {VenueMapControls} from '../../../features/discover/useVenueMap';
 import type {MapMarker} from '../../../services/map';
 import type {Coordinates} from '../../../utils/geo';
 import {PositionDot, VenueCluster, VenuePin} from './MapMarkers';
 
 export function createMapMarkers(
-  {groups, selectedVenue, selectGroup}: VenueMapControls,
+  {groups, selectedVenue, selectGroup, zoom}: VenueMapControls,
   position: Coordinates | null,
 ): MapMarker[] {
   const venueMarkers = groups.map((group): MapMarker => {
@@ -23,7 +24,12 @@ export function createMapMarkers(
       anchor: 'bottom',
       isRaised: isSelected,
       content: (
-        <VenuePin venue={venue} isSelected={isSelected} onPress={onPress} />
+        <VenuePin
+          venue={venue}
+          isSelected={isSelected}
+          hasLabel={!isSelected && hasRoomForLabel(group, groups, zoom)}
+          onPress={onPress}
+        />
       ),
     };
   });

@@ -1,8 +1,8 @@
 import {LinearGradient} from 'expo-linear-gradient';
 import {StyleSheet} from 'react-native';
 
-import {Icon} from '../../components';
-import {darkColors, radii} from '../../theme';
+import {darkColors, radii} from '../theme';
+import {Icon} from './Icon';
 
 /** The light theme's `credit` is a brown for text; the coin is gold in both themes. */
 export const COIN_COLOR = darkColors.credit;
