@@ -1,13 +1,13 @@
 import {useEffect} from 'react';
 
 import {Banner, type BannerProps} from './Banner';
-import {announce} from './feedback';
+import {announceMessage} from './feedback';
 
 /** A banner for the outcome of an action. Phones do not speak an alert role by themselves. */
 export function AnnouncedBanner(props: BannerProps) {
   const {title, message} = props;
   useEffect(
-    () => announce(message ? `${title}. ${message}` : title),
+    () => announceMessage(message ? `${title}. ${message}` : title),
     [title, message],
   );
 

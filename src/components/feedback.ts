@@ -22,6 +22,6 @@ export async function triggerHaptic(
 }
 
 /** Speaks `message` through VoiceOver or TalkBack. */
-export function announce(message: string): void {
+export function announceMessage(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }

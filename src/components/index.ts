@@ -14,7 +14,7 @@ export {CreditBadge} from './CreditBadge';
 export {EmptyState} from './EmptyState';
 export {Equalizer} from './Equalizer';
 export {ErrorState} from './ErrorState';
-export {announce, triggerHaptic} from './feedback';
+export {announceMessage, triggerHaptic} from './feedback';
 export {CREDIT_ICON, Icon, type IconName} from './Icon';
 export {IconButton} from './IconButton';
 export {List, type ListRef} from './List';

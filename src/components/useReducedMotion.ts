@@ -11,7 +11,7 @@ function updateSetting(isEnabled: boolean): void {
   listeners.forEach(listener => listener());
 }
 
-function subscribe(listener: () => void): () => void {
+function subscribeToSetting(listener: () => void): () => void {
   if (listeners.size === 0) {
     AccessibilityInfo.isReduceMotionEnabled().then(updateSetting);
     subscription = AccessibilityInfo.addEventListener(
@@ -30,5 +30,5 @@ function subscribe(listener: () => void): () => void {
 }
 
 export function useReducedMotion(): boolean {
-  return useSyncExternalStore(subscribe, () => isReducedMotionEnabled);
+  return useSyncExternalStore(subscribeToSetting, () => isReducedMotionEnabled);
 }

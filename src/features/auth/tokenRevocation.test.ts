@@ -14,7 +14,7 @@ async function logOut(options: TestOptions) {
   startDeviceListeners(store, services.connectivity);
   await act(async () => store.dispatch(signedOut({reason: 'logged_out'})));
 
-  async function reconnect() {
+  async function restoreConnection() {
     services.connectivity.setOnline(false);
     await act(async () => services.connectivity.setOnline(true));
   }
@@ -23,13 +23,13 @@ async function logOut(options: TestOptions) {
       .getRequests('POST /auth/logout')
       .map(request => request.headers.authorization);
   }
-  return {listSentTokens, reconnect, store};
+  return {listSentTokens, restoreConnection, store};
 }
 
 test('revokes the token when the connection returns', async () => {
-  const {listSentTokens, reconnect} = await logOut({isOffline: true});
+  const {listSentTokens, restoreConnection} = await logOut({isOffline: true});
 
-  await reconnect();
+  await restoreConnection();
 
   expect(listSentTokens()).toEqual(['Bearer token-1']);
 });
@@ -46,22 +46,22 @@ test.each([
   ['revoked', null],
   ['refused', errorResponse(401, 'invalid_token')],
 ])('does not resend a token that the server %s', async (_name, response) => {
-  const {listSentTokens, reconnect} = await logOut({
+  const {listSentTokens, restoreConnection} = await logOut({
     routes: {'POST /auth/logout': response},
   });
 
-  await reconnect();
+  await restoreConnection();
 
   expect(listSentTokens()).toEqual(['Bearer token-1']);
 });
 
 test('makes its last attempt at the next sign-in', async () => {
-  const {listSentTokens, reconnect, store} = await logOut({
+  const {listSentTokens, restoreConnection, store} = await logOut({
     routes: {'POST /auth/logout': timeoutFailure()},
   });
 
   await act(async () => store.dispatch(signedIn({token: 'token-2'})));
-  await reconnect();
+  await restoreConnection();
 
   expect(listSentTokens()).toEqual(['Bearer token-1', 'Bearer token-1']);
 });

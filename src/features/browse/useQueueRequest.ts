@@ -15,9 +15,9 @@ export type QueueRequest = {
   isSending: boolean;
   /** The accepted request's wait, once it is in Up Next. */
   acceptedEstimate: WaitEstimate | null;
-  confirm: () => Promise<void>;
+  confirmRequest: () => Promise<void>;
   /** Returns to the review, at the venue's current price. */
-  restart: () => void;
+  restartReview: () => void;
 };
 
 export function isQueued(step: QueueStep): boolean {
@@ -53,7 +53,7 @@ export function useQueueRequest(target: RequestTarget): QueueRequest {
       serverTimeMs,
     });
 
-  async function confirm(): Promise<void> {
+  async function confirmRequest(): Promise<void> {
     setSendingStep(step);
     const nextOutcome = await dispatch(submitRequest(target, shownCredits));
     setOutcome(nextOutcome);
@@ -61,7 +61,7 @@ export function useQueueRequest(target: RequestTarget): QueueRequest {
     triggerHaptic(isQueued(nextOutcome) ? 'success' : 'error');
   }
 
-  function restart(): void {
+  function restartReview(): void {
     setShownCredits(currentCredits);
     setOutcome(null);
   }
@@ -73,7 +73,7 @@ export function useQueueRequest(target: RequestTarget): QueueRequest {
       step.kind === 'accepted' && snapshot
         ? estimateQueuedItem(snapshot, step.item.id, serverTimeMs)
         : null,
-    confirm,
-    restart,
+    confirmRequest,
+    restartReview,
   };
 }

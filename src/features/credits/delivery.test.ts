@@ -25,16 +25,16 @@ function getOptions() {
 async function setUpUnfinishedTransaction() {
   const transaction = billing.addTransaction('credits_5');
   const {api, store} = await createTestStore(getOptions());
-  const deliver = (options?: {includeRefused: boolean}) =>
+  const deliverPurchases = (options?: {includeRefused: boolean}) =>
     store.dispatch(deliverUnfinishedPurchases(options));
-  return {api, deliver, store, transaction};
+  return {api, deliverPurchases, store, transaction};
 }
 
 describe('deliverUnfinishedPurchases', () => {
   test('sends the pack, the provider and the receipt', async () => {
-    const {api, deliver} = await setUpUnfinishedTransaction();
+    const {api, deliverPurchases} = await setUpUnfinishedTransaction();
 
-    await deliver();
+    await deliverPurchases();
 
     expect(api.getRequests('POST /purchases').map(({body}) => body)).toEqual([
       {packId: 'credits_5', billingProvider: 'fake', receipt: 'receipt-1'},
@@ -42,9 +42,9 @@ describe('deliverUnfinishedPurchases', () => {
   });
 
   test('finishes a credited transaction', async () => {
-    const {deliver} = await setUpUnfinishedTransaction();
+    const {deliverPurchases} = await setUpUnfinishedTransaction();
 
-    expect(await deliver()).toMatchObject({creditedCount: 1});
+    expect(await deliverPurchases()).toMatchObject({creditedCount: 1});
     expect(billing.unfinishedTransactions).toEqual([]);
   });
 
@@ -54,10 +54,10 @@ describe('deliverUnfinishedPurchases', () => {
     ['a pending payment', errorResponse(409, 'receipt_pending')],
     ['a rate limit', errorResponse(429, 'rate_limited')],
   ])('leaves the transaction unfinished after %s', async (_name, failure) => {
-    const {deliver, transaction} = await setUpUnfinishedTransaction();
+    const {deliverPurchases, transaction} = await setUpUnfinishedTransaction();
     server.failure = () => failure;
 
-    expect(await deliver()).toMatchObject({undeliveredCount: 1});
+    expect(await deliverPurchases()).toMatchObject({undeliveredCount: 1});
     expect(billing.unfinishedTransactions).toEqual([transaction]);
   });
 
@@ -66,71 +66,71 @@ describe('deliverUnfinishedPurchases', () => {
     ['refunded', buildPurchase({status: 'refunded'})],
     ['already redeemed', errorResponse(409, 'receipt_already_redeemed')],
   ])('finishes a transaction that is %s', async (_name, response) => {
-    const {deliver} = await setUpUnfinishedTransaction();
+    const {deliverPurchases} = await setUpUnfinishedTransaction();
     server.failure = () => response;
 
-    expect(await deliver()).toMatchObject({creditedCount: 0});
+    expect(await deliverPurchases()).toMatchObject({creditedCount: 0});
     expect(billing.unfinishedTransactions).toEqual([]);
   });
 
   test('leaves the transaction of another patron unfinished', async () => {
-    const {deliver, transaction} = await setUpUnfinishedTransaction();
+    const {deliverPurchases, transaction} = await setUpUnfinishedTransaction();
     server.failure = () => errorResponse(409, 'receipt_patron_mismatch');
 
-    await deliver();
+    await deliverPurchases();
 
     expect(billing.unfinishedTransactions).toEqual([transaction]);
   });
 
   test('stops resending a refused receipt', async () => {
-    const {api, deliver} = await setUpUnfinishedTransaction();
+    const {api, deliverPurchases} = await setUpUnfinishedTransaction();
     server.failure = () => errorResponse(422, 'receipt_invalid');
 
-    await deliver();
-    await deliver();
+    await deliverPurchases();
+    await deliverPurchases();
 
     expect(api.getRequests('POST /purchases')).toHaveLength(1);
   });
 
   test('resends a refused receipt with includeRefused', async () => {
-    const {deliver} = await setUpUnfinishedTransaction();
+    const {deliverPurchases} = await setUpUnfinishedTransaction();
     server.failure = () => errorResponse(422, 'receipt_invalid');
-    await deliver();
+    await deliverPurchases();
     server.failure = null;
 
-    await deliver({includeRefused: true});
+    await deliverPurchases({includeRefused: true});
 
     expect(server.getBalance()).toBe(5);
   });
 
   test('resends a timed-out receipt that the store no longer lists', async () => {
-    const {deliver} = await setUpUnfinishedTransaction();
+    const {deliverPurchases} = await setUpUnfinishedTransaction();
     server.failure = timeoutFailure;
-    await deliver();
+    await deliverPurchases();
     server.failure = null;
     billing.unfinishedTransactions = [];
 
-    expect(await deliver()).toMatchObject({creditedCount: 1});
+    expect(await deliverPurchases()).toMatchObject({creditedCount: 1});
   });
 
   test('counts the credits once when finishing fails and the receipt is resent', async () => {
-    const {deliver, store} = await setUpUnfinishedTransaction();
+    const {deliverPurchases, store} = await setUpUnfinishedTransaction();
     jest.spyOn(billing, 'finish').mockRejectedValueOnce(new Error('Failed'));
 
-    await deliver();
-    await deliver();
+    await deliverPurchases();
+    await deliverPurchases();
 
     expect(selectDeliveredCredits(store.getState())).toBe(5);
   });
 
   test('records nothing for a patron who signs out during the request', async () => {
-    const {deliver, store} = await setUpUnfinishedTransaction();
+    const {deliverPurchases, store} = await setUpUnfinishedTransaction();
     server.failure = () => {
       store.dispatch(signedOut({reason: 'logged_out'}));
       return timeoutFailure();
     };
 
-    await deliver();
+    await deliverPurchases();
 
     expect(selectDeliveries(store.getState())).toEqual({});
   });

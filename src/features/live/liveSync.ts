@@ -49,7 +49,7 @@ export function startLiveSync(
     }
 
     /** Refetches everything that a missed event could have changed. */
-    function resync(): Promise<void> {
+    function resyncCache(): Promise<void> {
       dispatch(invalidateTags(['Me', 'Requests', 'Tracks', 'Genres']));
       return fetchSnapshot();
     }
@@ -72,7 +72,7 @@ export function startLiveSync(
     async function handleVenueEvent(event: VenueEvent): Promise<void> {
       const snapshot = getSnapshot();
       if (!snapshot || event.version > snapshot.version + 1) {
-        await resync();
+        await resyncCache();
         return;
       }
       if (event.version === snapshot.version + 1) {
@@ -95,7 +95,7 @@ export function startLiveSync(
         (version < snapshot.version ||
           (version === snapshot.version && online === snapshot.online));
       if (isResyncRequired || !isCurrent) {
-        await resync();
+        await resyncCache();
       }
       if (!isResyncRequired && connectionId === startConnectionId) {
         dispatch(connectionStatusChanged('live'));

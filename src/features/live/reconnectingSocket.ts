@@ -53,7 +53,7 @@ export function openReconnectingSocket({
     timer = setTimeout(callback, delayMs);
   }
 
-  function connect(): void {
+  function openConnection(): void {
     messageCount = 0;
     restartTimer(handleSilence, SILENCE_TIMEOUT_MS);
     socket = createSocket({
@@ -84,12 +84,12 @@ export function openReconnectingSocket({
 
   function handleClose(code: number): void {
     socket = null;
-    restartTimer(connect, calculateBackoffMs(failureCount));
+    restartTimer(openConnection, calculateBackoffMs(failureCount));
     failureCount += 1;
     onDisconnect(code);
   }
 
-  connect();
+  openConnection();
   return {
     close() {
       clearTimeout(timer);

@@ -16,14 +16,14 @@ const DISPLAY_DURATIONS_MS: Record<Announcement['kind'], number> = {
 /** Returns the announcement to show now, and dismisses it after its time in the foreground. */
 export function useAnnouncement(): {
   announcement: Announcement | undefined;
-  dismiss: () => void;
+  dismissAnnouncement: () => void;
 } {
   const dispatch = useAppDispatch();
   const announcement = useAppSelector(state =>
     selectIsForeground(state) ? selectAnnouncements(state)[0] : undefined,
   );
 
-  const dismiss = useCallback(() => {
+  const dismissAnnouncement = useCallback(() => {
     if (announcement) {
       dispatch(announcementDismissed(announcement.id));
     }
@@ -32,12 +32,12 @@ export function useAnnouncement(): {
   useEffect(() => {
     if (announcement) {
       const timer = setTimeout(
-        dismiss,
+        dismissAnnouncement,
         DISPLAY_DURATIONS_MS[announcement.kind],
       );
       return () => clearTimeout(timer);
     }
-  }, [announcement, dismiss]);
+  }, [announcement, dismissAnnouncement]);
 
-  return {announcement, dismiss};
+  return {announcement, dismissAnnouncement};
 }

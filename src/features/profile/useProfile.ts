@@ -14,9 +14,9 @@ type Profile = {
   error: unknown;
   requests: History<RequestRecord>;
   purchases: History<Purchase>;
-  /** True during a `refresh`, and not during automatic refetches. */
+  /** True during a `refreshProfile`, and not during automatic refetches. */
   isRefreshing: boolean;
-  refresh: () => Promise<void>;
+  refreshProfile: () => Promise<void>;
 };
 
 export function useProfile(): Profile {
@@ -39,7 +39,7 @@ export function useProfile(): Profile {
     }, [reloadAll]),
   );
 
-  async function refresh(): Promise<void> {
+  async function refreshProfile(): Promise<void> {
     setIsRefreshing(true);
     await reloadAll();
     setIsRefreshing(false);
@@ -51,6 +51,6 @@ export function useProfile(): Profile {
     requests,
     purchases,
     isRefreshing,
-    refresh,
+    refreshProfile,
   };
 }

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Venue} from '../../api/types';
-import {announce, triggerHaptic} from '../../components';
+import {announceMessage, triggerHaptic} from '../../components';
 import {useAppDispatch} from '../../store/hooks';
 import {calculateDistanceM, type Coordinates} from '../../utils/geo';
 import {useIsScreenVisible} from '../discover/useIsScreenVisible';
@@ -61,7 +61,7 @@ export function useCheckIn(venue: Venue) {
     setProblem(nextProblem);
     triggerHaptic(nextProblem ? 'error' : 'success');
     if (!nextProblem && navigation.isFocused()) {
-      announce(t('venue.checkIn.success', {name: venue.name}));
+      announceMessage(t('venue.checkIn.success', {name: venue.name}));
       openLive();
     }
   }

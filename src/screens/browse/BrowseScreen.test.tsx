@@ -17,7 +17,7 @@ import {
 const TRACKS_ROUTE = 'GET /venues/:id/tracks';
 const LATE_DISCO = {id: 'playlist-2', name: 'Late Disco', endsAt: null};
 
-async function search(text: string) {
+async function searchTracks(text: string) {
   fireEvent.changeText(
     await screen.findByLabelText('Search title or artist'),
     text,
@@ -157,7 +157,7 @@ describe('filters', () => {
     });
     await renderBrowse({routes: {[TRACKS_ROUTE]: page}});
 
-    await search('s');
+    await searchTracks('s');
 
     expect(await screen.findByText('1,000+ matches')).toBeOnTheScreen();
   });
@@ -174,7 +174,7 @@ describe('filters', () => {
   test('quotes a query that matches nothing', async () => {
     await renderBrowse();
 
-    await search('<b>polka');
+    await searchTracks('<b>polka');
 
     expect(
       await screen.findByText('Nothing in this playlist matches “<b>polka”.'),
@@ -184,7 +184,7 @@ describe('filters', () => {
   test('widens a search with no match in the genre to all genres', async () => {
     await renderBrowse();
     await selectGenre('Disco');
-    await search('salt');
+    await searchTracks('salt');
 
     await pressButton('Search all genres');
 
@@ -196,7 +196,7 @@ describe('filters', () => {
     await screen.findByText('Saltwater');
     act(() => services.connectivity.setOnline(false));
 
-    await search('salt');
+    await searchTracks('salt');
 
     expect(
       await screen.findByText('The music comes back as soon as you reconnect.'),
@@ -209,7 +209,7 @@ describe('filters', () => {
     );
     await renderBrowse({tracks: [neonOrchard, saltwater, ...tracks]});
     await selectGenre('Soul');
-    await search('tide');
+    await searchTracks('tide');
     await waitFor(() =>
       expect(screen.getByText('60 matches')).toBeOnTheScreen(),
     );

@@ -28,7 +28,7 @@ export function BrowseScreen({route}: RootStackScreenProps<'Browse'>) {
   const selection = useTrackSelection(venueId);
   const {snapshot, endReason, balance} = session;
 
-  function reload(): void {
+  function reloadScreen(): void {
     list.reload();
     live.refetch();
   }
@@ -62,7 +62,7 @@ export function BrowseScreen({route}: RootStackScreenProps<'Browse'>) {
         <ErrorState
           title={t('browse.loadFailedTitle')}
           error={list.error}
-          onRetry={reload}
+          onRetry={reloadScreen}
         />
       );
     }

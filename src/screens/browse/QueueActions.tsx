@@ -19,7 +19,7 @@ type SheetAction = {label: string; onPress: () => void; disabled?: boolean};
 /** The way forward from each step of the sheet, and the way out. */
 export function QueueActions({request, isOffline, onExit}: Props) {
   const {t} = useTranslation();
-  const {step, isSending, confirm, restart} = request;
+  const {step, isSending, confirmRequest, restartReview} = request;
 
   function createExit(label: string, exit: SheetExit): SheetAction {
     return {label, onPress: () => onExit(exit)};
@@ -36,12 +36,12 @@ export function QueueActions({request, isOffline, onExit}: Props) {
       case 'already_queued':
         return [seeUpNext, close];
       case 'idempotency_key_reused':
-        return [{label: t('common.retry'), onPress: restart}, cancel];
+        return [{label: t('common.retry'), onPress: restartReview}, cancel];
       case 'insufficient_credits':
         return [createExit(t('browse.noCredits.action'), 'buyCredits'), cancel];
       case 'price_changed':
         return [
-          {label: t('browse.sheet.reviewPrice'), onPress: restart},
+          {label: t('browse.sheet.reviewPrice'), onPress: restartReview},
           cancel,
         ];
       case 'track_unavailable':
@@ -58,14 +58,18 @@ export function QueueActions({request, isOffline, onExit}: Props) {
         return [
           {
             label: t('browse.sheet.confirm'),
-            onPress: confirm,
+            onPress: confirmRequest,
             disabled: isOffline,
           },
           cancel,
         ];
       case 'unanswered':
         return [
-          {label: t('common.retry'), onPress: confirm, disabled: isOffline},
+          {
+            label: t('common.retry'),
+            onPress: confirmRequest,
+            disabled: isOffline,
+          },
           cancel,
         ];
       case 'refused':
@@ -73,7 +77,10 @@ export function QueueActions({request, isOffline, onExit}: Props) {
       case 'accepted':
         return isQueued(step)
           ? [createExit(t('browse.sheet.done'), 'browse'), seeUpNext]
-          : [{label: t('browse.sheet.queueAgain'), onPress: restart}, close];
+          : [
+              {label: t('browse.sheet.queueAgain'), onPress: restartReview},
+              close,
+            ];
     }
   }
 

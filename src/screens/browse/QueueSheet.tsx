@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Track} from '../../api/types';
-import {announce, Artwork, Banner, Sheet, Text} from '../../components';
+import {announceMessage, Artwork, Banner, Sheet, Text} from '../../components';
 import {isQueued, useQueueRequest} from '../../features/browse/useQueueRequest';
 import type {SheetExit} from '../../features/browse/useTrackSelection';
 import {selectIsOffline} from '../../store/deviceSlice';
@@ -40,7 +40,7 @@ export function QueueSheet({venueId, track, visible, onExit, onClosed}: Props) {
     step.kind === 'review' || isSending ? undefined : notices[0];
   const announceOutcome = useEffectEvent(() => {
     if (outcomeNotice) {
-      announce(`${outcomeNotice.title}. ${outcomeNotice.message}`);
+      announceMessage(`${outcomeNotice.title}. ${outcomeNotice.message}`);
     }
   });
   // Keyed by the title, so that a ticking wait estimate is not read out again.

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Animated, ScrollView, View} from 'react-native';
 
 import {
-  announce,
+  announceMessage,
   Coin,
   COIN_COLOR,
   Icon,
@@ -30,7 +30,7 @@ export function PurchaseSuccess({credits, balance}: Props) {
 
   useEffect(() => {
     triggerHaptic('success');
-    announce(title);
+    announceMessage(title);
   }, [title]);
 
   useEffect(() => {

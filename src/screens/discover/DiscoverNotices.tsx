@@ -46,10 +46,10 @@ function LocationBanner({discover: {area, locationStatus}}: Props) {
     return null;
   }
 
-  const locate = () => dispatch(requestPosition());
+  const locatePatron = () => dispatch(requestPosition());
   const actions = {
-    unrequested: {label: t('discover.prompt.allow'), onPress: locate},
-    timeout: {label: t('common.retry'), onPress: locate},
+    unrequested: {label: t('discover.prompt.allow'), onPress: locatePatron},
+    timeout: {label: t('common.retry'), onPress: locatePatron},
     denied: {
       label: t('common.openSettings'),
       onPress: () => location.openSettings('permission'),

@@ -10,7 +10,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {
-  announce,
+  announceMessage,
   Artwork,
   Cover,
   CREDIT_ICON,
@@ -60,7 +60,7 @@ export function AnnouncementBanner({announcement, onDismiss}: Props) {
     .onStart(onDismiss);
 
   useEffect(() => {
-    announce([title, message, refund].filter(Boolean).join('\n'));
+    announceMessage([title, message, refund].filter(Boolean).join('\n'));
   }, [message, refund, title]);
 
   useEffect(() => {

@@ -19,7 +19,8 @@ export function ProfileScreen({navigation}: TabScreenProps<'Profile'>) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const isOffline = useAppSelector(selectIsOffline);
-  const {me, error, requests, purchases, isRefreshing, refresh} = useProfile();
+  const {me, error, requests, purchases, isRefreshing, refreshProfile} =
+    useProfile();
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
 
@@ -31,7 +32,7 @@ export function ProfileScreen({navigation}: TabScreenProps<'Profile'>) {
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}
-            onRefresh={refresh}
+            onRefresh={refreshProfile}
             tintColor={colors.textMuted}
           />
         }>
@@ -48,7 +49,7 @@ export function ProfileScreen({navigation}: TabScreenProps<'Profile'>) {
             tone="danger"
             title={t('profile.loadFailed')}
             message={getErrorMessage(error)}
-            action={{label: t('common.retry'), onPress: refresh}}
+            action={{label: t('common.retry'), onPress: refreshProfile}}
           />
         )}
         {me && (

@@ -30,13 +30,20 @@ export function useCoverHeight(): number {
 function FadedCover({venue}: Props) {
   const styles = useStyles();
   const {colors} = useTheme();
-  const fade = (alpha: number) => withAlpha(colors.background, alpha);
+  const createFadeColor = (alpha: number) =>
+    withAlpha(colors.background, alpha);
   return (
     <View style={[styles.fadedCover, {height: useCoverHeight()}]}>
       <Cover id={venue.id} muted={!venue.online} />
       {/* The upper stop keeps the status bar legible on any cover. */}
       <LinearGradient
-        colors={[fade(0.6), fade(0), fade(0.1), fade(0.88), fade(1)]}
+        colors={[
+          createFadeColor(0.6),
+          createFadeColor(0),
+          createFadeColor(0.1),
+          createFadeColor(0.88),
+          createFadeColor(1),
+        ]}
         locations={[0, 0.28, 0.48, 0.84, 1]}
         style={styles.fade}
       />
