@@ -12,10 +12,18 @@ from sqlalchemy.orm import DeclarativeBase
 from jukepin.settings import ConnectionSettings
 
 POOL_TIMEOUT_SEC = 5
+SESSION_PARAMETERS = {
+    "timezone": "UTC",
+    # Releases the locks of an API host that has vanished during a transaction.
+    "idle_in_transaction_session_timeout": "10s",
+    # The default of 4 assumes a spinning disk, and sorts every match rather than read an index.
+    "random_page_cost": 1.1,
+    # Compiling a query takes longer than any request should.
+    "jit": "off",
+}
 CONNECT_ARGUMENTS = {
     "connect_timeout": 2,
-    # The timeout releases the locks of an API host that has vanished during a transaction.
-    "options": "-c timezone=UTC -c idle_in_transaction_session_timeout=10s",
+    "options": " ".join(f"-c {name}={value}" for name, value in SESSION_PARAMETERS.items()),
     # Without these, a query to a database host that has vanished waits for minutes.
     "keepalives_idle": 5,
     "keepalives_interval": 1,

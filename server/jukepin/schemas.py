@@ -1,6 +1,5 @@
 """Building blocks of the request and response schemas."""
 
-from collections.abc import Sequence
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Query
@@ -32,7 +31,7 @@ class ErrorBody(ApiModel):
 
 
 class ItemList(ApiModel, Generic[ItemT]):
-    items: Sequence[ItemT]
+    items: list[ItemT]
 
 
 class Page(ItemList[ItemT], Generic[ItemT]):

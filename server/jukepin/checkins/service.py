@@ -3,7 +3,7 @@
 from math import ceil
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Exists, and_, bindparam, case, exists, func, select, update
+from sqlalchemy import ColumnElement, and_, bindparam, case, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jukepin.checkins import schemas
@@ -51,10 +51,6 @@ END_OPEN_CHECK_INS = (
     )
     .execution_options(synchronize_session=False)
 )
-
-
-def build_check_in_exists(patron_id: UUID, venue_id: UUID) -> Exists:
-    return exists().where(CheckIn.patron_id == patron_id, CheckIn.venue_id == venue_id, IS_CURRENT)
 
 
 async def require_check_in(session: AsyncSession, patron_id: UUID, venue_id: UUID) -> None:

@@ -4,13 +4,13 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import load_only
 
 from jukepin.auth.dependencies import PatronDep
 from jukepin.checkins.errors import NotCheckedInError
-from jukepin.checkins.service import build_check_in_exists
+from jukepin.checkins.service import IS_CHECKED_IN
 from jukepin.errors import UnauthorizedError, describe_errors
 from jukepin.library.browse import search_playlist_tracks
 from jukepin.library.metadata import MAX_TEXT_LENGTH
@@ -33,6 +33,7 @@ SELECT_ACTIVE_PLAYLIST = (
     )
     .join(Venue)
     .where(Venue.active_playlist_id == LibraryPlaylist.id)
+    .where(Venue.id == bindparam("venue_id"), IS_CHECKED_IN)
 )
 
 router = APIRouter(
@@ -71,11 +72,8 @@ async def browse_genres(
 async def get_browsed_playlist(
     session: AsyncSession, patron_id: UUID, venue_id: UUID
 ) -> LibraryPlaylist:
-    playlist = await session.scalar(
-        SELECT_ACTIVE_PLAYLIST.where(
-            Venue.id == venue_id, build_check_in_exists(patron_id, venue_id)
-        )
-    )
+    parameters = {"patron_id": patron_id, "venue_id": venue_id}
+    playlist = await session.scalar(SELECT_ACTIVE_PLAYLIST, parameters)
     # A venue with a check-in is online, so it has an active playlist.
     if playlist is None:
         raise NotCheckedInError

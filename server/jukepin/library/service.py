@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jukepin.artwork.urls import format_artwork_url, parse_upload_url
@@ -18,6 +18,11 @@ TRACK_COLUMNS = (
     LibraryTrack.genre,
     LibraryTrack.duration_sec,
     LibraryTrack.artwork_url,
+)
+
+SELECT_TRACK = select(*TRACK_COLUMNS).where(LibraryTrack.key == bindparam("track_key"))
+SELECT_PLAYLIST_TRACK = SELECT_TRACK.join(PlaylistEntry).where(
+    PlaylistEntry.playlist_key == bindparam("playlist_key")
 )
 
 
@@ -38,23 +43,19 @@ def build_track(row: Row[*tuple[Any, ...]]) -> Track:
 
 
 async def find_track(session: AsyncSession, venue_id: UUID, track_id: str) -> Track | None:
-    statement = select(*TRACK_COLUMNS).where(LibraryTrack.key == derive_key(venue_id, track_id))
-    row = (await session.execute(statement)).one_or_none()
+    keys = {"track_key": derive_key(venue_id, track_id)}
+    row = (await session.execute(SELECT_TRACK, keys)).one_or_none()
     return build_track(row) if row else None
 
 
 async def find_playlist_track(
     session: AsyncSession, venue_id: UUID, playlist_id: str, track_id: str
 ) -> Track | None:
-    statement = (
-        select(*TRACK_COLUMNS)
-        .join(PlaylistEntry)
-        .where(
-            PlaylistEntry.track_key == derive_key(venue_id, track_id),
-            PlaylistEntry.playlist_key == derive_key(venue_id, playlist_id),
-        )
-    )
-    row = (await session.execute(statement)).one_or_none()
+    keys = {
+        "track_key": derive_key(venue_id, track_id),
+        "playlist_key": derive_key(venue_id, playlist_id),
+    }
+    row = (await session.execute(SELECT_PLAYLIST_TRACK, keys)).one_or_none()
     return build_track(row) if row else None
 
 

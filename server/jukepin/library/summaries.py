@@ -4,41 +4,60 @@ Every phone in a venue reloads Browse after `playlistChanged`, so reads must not
 """
 
 from collections import Counter, defaultdict
+from collections.abc import Collection
+from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import Select, func, select, update
 
 from jukepin.library.metadata import build_match_key, split_genres
 from jukepin.library.models import GenreCount, LibraryPlaylist, PlaylistEntry
-from jukepin.library.writes import LibraryWrite
+from jukepin.library.writes import LibraryWrite, build_key_filter
 
 # Bounds the work for a library whose genre tags hold something else, such as album titles.
 MAX_GENRE_TAG_COUNT = 1_000
 
 
 async def refresh_playlist_summaries(write: LibraryWrite) -> None:
-    for playlist_key, changed_entry_count in write.changed_entry_counts.items():
-        result = await write.session.execute(
-            select(
-                PlaylistEntry.genre,
-                func.count().label("tag_count"),
-                func.sum(func.count()).over().label("track_count"),
-            )
-            .where(PlaylistEntry.playlist_key == playlist_key)
-            .group_by(PlaylistEntry.genre)
-            .order_by(func.count().desc(), PlaylistEntry.genre.collate("C"))
-            .limit(MAX_GENRE_TAG_COUNT)
+    if not write.changed_entry_counts:
+        return
+    track_counts: Counter[UUID] = Counter()
+    counts_by_tag: defaultdict[UUID, dict[str, int]] = defaultdict(dict)
+    rows = await write.session.execute(_select_tag_counts(write.changed_entry_counts))
+    for playlist_key, tag, tag_count, track_count in rows:
+        track_counts[playlist_key] = int(track_count)
+        counts_by_tag[playlist_key][tag] = tag_count
+
+    summaries = []
+    for key, changed_entry_count in write.changed_entry_counts.items():
+        write.check_statistics(changed_entry_count, track_counts[key])
+        genres = _count_genres(counts_by_tag[key])
+        summaries.append({"key": key, "track_count": track_counts[key], "genres": genres})
+    await write.session.execute(update(LibraryPlaylist), summaries)
+
+
+def _select_tag_counts(playlist_keys: Collection[UUID]) -> Select[UUID, str, int, int]:
+    """Select the most frequent genre tags of each playlist, their counts and its total."""
+    playlist_key, tag = PlaylistEntry.playlist_key, PlaylistEntry.genre
+    rank = func.row_number().over(
+        partition_by=playlist_key, order_by=(func.count().desc(), tag.collate("C"))
+    )
+    tags = (
+        select(
+            playlist_key,
+            tag,
+            func.count().label("tag_count"),
+            func.sum(func.count()).over(partition_by=playlist_key).label("track_count"),
+            rank.label("rank"),
         )
-        rows = result.all()
-        track_count = int(rows[0].track_count) if rows else 0
-        write.check_statistics(changed_entry_count, track_count)
-        await write.session.execute(
-            update(LibraryPlaylist)
-            .where(LibraryPlaylist.key == playlist_key)
-            .values(
-                track_count=track_count,
-                genres=_count_genres({row.genre: row.tag_count for row in rows}),
-            )
-        )
+        .where(build_key_filter(playlist_key, playlist_keys))
+        .group_by(playlist_key, tag)
+        .subquery()
+    )
+    return (
+        select(tags.c.playlist_key, tags.c.genre, tags.c.tag_count, tags.c.track_count)
+        .where(tags.c.rank <= MAX_GENRE_TAG_COUNT)
+        .order_by(tags.c.rank)
+    )
 
 
 def _count_genres(counts_by_tag: dict[str, int]) -> list[GenreCount]:

@@ -2,8 +2,10 @@
 
 from bisect import bisect_right
 from collections.abc import Iterator, Sequence
-from datetime import UTC, datetime, time, timedelta
+from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
 from itertools import count
+from operator import itemgetter
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
@@ -27,34 +29,33 @@ def iterate_occurrences(
     if not slots:
         return
 
-    zone = ZoneInfo(time_zone)
-    local_now = now.astimezone(zone)
-    week_start = datetime.combine(local_now - timedelta(days=local_now.weekday()), time(), zone)
-    # Both values have the same tzinfo, so this is the difference in wall-clock time.
-    current_minute = (local_now - week_start) // ONE_MINUTE
-    next_index = bisect_right(slots, current_minute, key=lambda slot: slot["start_minute"])
+    local_now = now.astimezone(ZoneInfo(time_zone))
+    today, midnight_minute = local_now.date(), local_now.weekday() * MINUTES_PER_DAY
+    current_minute = midnight_minute + local_now.hour * 60 + local_now.minute
+    next_index = bisect_right(slots, current_minute, key=itemgetter("start_minute"))
 
     for index in count(next_index - 1):
         week_offset, slot_index = divmod(index, len(slots))
         slot = slots[slot_index]
-        minute_offset = week_offset * MINUTES_PER_WEEK
-        ends_at = _convert_to_utc(week_start + (minute_offset + slot["end_minute"]) * ONE_MINUTE)
+        minute_offset = week_offset * MINUTES_PER_WEEK - midnight_minute
+        ends_at = _convert_to_utc(time_zone, today, minute_offset + slot["end_minute"])
         if ends_at <= now:
             continue
-        starts_at = _convert_to_utc(
-            week_start + (minute_offset + slot["start_minute"]) * ONE_MINUTE
-        )
+        starts_at = _convert_to_utc(time_zone, today, minute_offset + slot["start_minute"])
         # A slot that lies wholly within a skipped hour does not occur.
         if starts_at < ends_at:
             yield Occurrence(starts_at, ends_at, slot["playlist_id"])
 
 
-def _convert_to_utc(local_time: datetime) -> datetime:
-    """Return the first instant at which the local clock shows `local_time` or later.
+# A venue list converts up to 600 times, and nearby venues share most of theirs.
+@lru_cache(maxsize=16_384)
+def _convert_to_utc(time_zone: str, day: date, minute: int) -> datetime:
+    """Return the first instant at which the local clock reaches `minute` of `day`.
 
     A repeated time is its first occurrence and a skipped time is the moment of the change, so
     slots that do not overlap in local time never overlap in UTC.
     """
+    local_time = datetime.combine(day, time(), ZoneInfo(time_zone)) + minute * ONE_MINUTE
     while True:
         instant = local_time.astimezone(UTC)
         if instant.astimezone(local_time.tzinfo) == local_time:

@@ -45,8 +45,15 @@ class Venue(Base):
             postgresql_ops={"search_name": "gin_trgm_ops"},
         ),
         Index(None, "search_grams", postgresql_using="gin"),
+        # A search reads the online venues first, and seldom has room left for the others.
         Index(
-            "ix_venues_online",
+            "ix_venues_online_search_grams",
+            "search_grams",
+            postgresql_using="gin",
+            postgresql_where=text("online"),
+        ),
+        Index(
+            "ix_venues_online_unit_vector",
             text(UNIT_VECTOR_SQL),
             postgresql_using="gist",
             postgresql_where=text("online"),

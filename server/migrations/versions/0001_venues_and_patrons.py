@@ -72,7 +72,14 @@ def upgrade() -> None:
         sa.UniqueConstraint("player_key_hash", name=op.f("uq_venues_player_key_hash")),
     )
     op.create_index(
-        "ix_venues_online",
+        "ix_venues_online_search_grams",
+        "venues",
+        ["search_grams"],
+        postgresql_using="gin",
+        postgresql_where=sa.text("online"),
+    )
+    op.create_index(
+        "ix_venues_online_unit_vector",
         "venues",
         [sa.literal_column("cube(ARRAY[unit_x, unit_y, unit_z])")],
         postgresql_using="gist",
