@@ -7,7 +7,14 @@ import signal
 import socket
 import subprocess
 import sys
+from contextlib import asynccontextmanager, suppress
 from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import psycopg
+
+from jukepin.migration import upgrade_database
+from tests.support.waiting import wait_until
 
 HOST = "127.0.0.1"
 BIN_DIRECTORY = Path(sys.executable).parent
@@ -76,7 +83,7 @@ def create_postgres(directory, port):
 
 
 class Cluster:
-    def __init__(self, directory):
+    def __init__(self, directory, settings):
         postgres_port, redis_port = find_free_port(), find_free_port()
         self.redis_port = redis_port
         self.directory = directory
@@ -84,7 +91,7 @@ class Cluster:
             "database_url": f"postgresql://jukepin@{HOST}:{postgres_port}/postgres",
             "redis_url": f"redis://{HOST}:{redis_port}",
             "session_secret": secrets.token_urlsafe(32),
-            "socket_ping_interval_sec": "0.5",
+            **settings,
         }
         self.environment = os.environ | {
             name.upper(): value for name, value in self.variables.items()
@@ -110,6 +117,11 @@ class Cluster:
     def processes(self):
         return [self.postgres, self.redis, *self.apis, self.worker, self.beat]
 
+    def is_postgres_accepting(self):
+        with suppress(psycopg.OperationalError), psycopg.connect(self.variables["database_url"]):
+            return True
+        return False
+
     def is_redis_listening(self):
         with socket.socket() as connection:
             return connection.connect_ex((HOST, self.redis_port)) == 0
@@ -118,3 +130,18 @@ class Cluster:
         """Return the exit code of `jukepin credits audit`."""
         command = [BIN_DIRECTORY / "jukepin", "credits", "audit"]
         return subprocess.run(command, env=self.environment, check=False).returncode
+
+
+@asynccontextmanager
+async def open_cluster(**settings):
+    """Start and migrate PostgreSQL alone; on exit, stop whatever runs."""
+    with TemporaryDirectory() as directory:
+        cluster = Cluster(Path(directory), settings)
+        try:
+            cluster.postgres.start()
+            await wait_until(cluster.is_postgres_accepting)
+            upgrade_database(cluster.variables["database_url"])
+            yield cluster
+        finally:
+            for process in reversed(cluster.processes):
+                process.stop()

@@ -1,21 +1,17 @@
 """These tests stop real processes, so they never touch the PostgreSQL and Redis of other tests."""
 
 from contextlib import suppress
-from pathlib import Path
-from tempfile import TemporaryDirectory
 from uuid import uuid4
 
 import httpx
-import psycopg
 import pytest
 
 from jukepin.credits.ledger import change_balance
 from jukepin.credits.models import LedgerCause
-from jukepin.migration import upgrade_database
 from jukepin.patrons.service import lock_patron
 from jukepin.resources import Services, open_resources
 from jukepin.settings import Settings
-from tests.faults.cluster import HOST, Cluster
+from tests.faults.cluster import HOST, open_cluster
 from tests.faults.load_balancer import RoundRobinTransport
 from tests.faults.workload import CREDITS_PER_PATRON, Workload
 from tests.support.drivers import Factory
@@ -24,24 +20,10 @@ from tests.support.waiting import wait_until
 PATRON_COUNT = 4
 
 
-def accepts_connections(database_url):
-    with suppress(psycopg.OperationalError), psycopg.connect(database_url):
-        return True
-    return False
-
-
 @pytest.fixture(scope="package")
 async def cluster():
-    with TemporaryDirectory() as directory:
-        cluster = Cluster(Path(directory))
-        try:
-            cluster.postgres.start()
-            await wait_until(lambda: accepts_connections(cluster.variables["database_url"]))
-            upgrade_database(cluster.variables["database_url"])
-            yield cluster
-        finally:
-            for process in reversed(cluster.processes):
-                process.stop()
+    async with open_cluster(socket_ping_interval_sec="0.5") as cluster:
+        yield cluster
 
 
 @pytest.fixture
@@ -50,7 +32,9 @@ async def client(cluster):
 
     async def is_every_api_ready():
         with suppress(httpx.TransportError):
-            responses = [await client.get("/health/ready") for _ in cluster.apis]
+            # Visits every pooled connection: one from before a PostgreSQL restart fails once.
+            request_count = len(cluster.apis) * Settings(**cluster.variables).database_pool_size
+            responses = [await client.get("/health/ready") for _ in range(request_count)]
             return all(response.json() == {"redis": True} for response in responses)
 
     for process in cluster.processes:
@@ -84,7 +68,8 @@ async def workload(cluster, client, resources):
 
     workload = Workload(cluster, resources, player, patrons)
     workload.acknowledged_ids.append(venue_item["id"])
-    workload.start()
+    workload.start_phones()
+    workload.start_requests()
     try:
         await workload.wait_for_more_requests()
         yield workload

@@ -40,26 +40,33 @@ class Workload:
         self.request_tasks = []
         self.phone_tasks = []
 
-    def start(self):
+    def start_phones(self):
         urls = [f"ws://127.0.0.1:{port}" for port in self.cluster.api_ports]
         for index, phone in enumerate(self.phones):
             phone_urls = urls if index % 2 else urls[::-1]
             self.phone_tasks.append(asyncio.create_task(phone.follow_queue(phone_urls)))
-            self.request_tasks.append(asyncio.create_task(self.send_requests(phone.patron)))
+
+    def start_requests(self):
+        for patron in self.patrons:
+            self.request_tasks.append(asyncio.create_task(self.send_requests(patron)))
 
     async def send_requests(self, patron):
         for request_index in range(CREDITS_PER_PATRON):
             if self.is_stopping:
                 return
-            await self.send_request(patron, is_rejected=request_index % REJECTION_PERIOD == 0)
+            item_id = await self.send_request(patron)
+            if request_index % REJECTION_PERIOD == 0:
+                await self.reject_request(item_id)
             await asyncio.sleep(REQUEST_INTERVAL_SEC)
 
-    async def send_request(self, patron, is_rejected):
+    async def send_request(self, patron):
         key = str(uuid4())
         item = await send_with_retries(lambda: patron.queue_track(self.player, "t1", 1, key))
         self.acknowledged_ids.append(item["id"])
-        if is_rejected:
-            await send_with_retries(lambda: self.player.reject_item(item["id"]))
+        return item["id"]
+
+    async def reject_request(self, item_id):
+        await send_with_retries(lambda: self.player.reject_item(item_id))
 
     async def wait_for_more_requests(self):
         expected_count = len(self.acknowledged_ids) + 20
@@ -82,13 +89,16 @@ class Workload:
 
     async def assert_consistent(self):
         await self.stop_requests()
+        await self.assert_venue_consistent()
+        assert await asyncio.to_thread(self.cluster.run_credit_audit) == 0
+
+    async def assert_venue_consistent(self):
         items = await self.read_items()
         pending_ids = [str(item.id) for item in items if item.status == "pending"]
 
         assert sorted(str(item.id) for item in items) == sorted(self.acknowledged_ids)
         unrefunded_credits = sum(item.credits_spent for item in items if not item.refunded)
         assert await self.read_total_spent() == unrefunded_credits
-        assert await asyncio.to_thread(self.cluster.run_credit_audit) == 0
         await wait_until(lambda: all(phone.item_ids == pending_ids for phone in self.phones))
 
     async def read_total_spent(self):
