@@ -20,15 +20,17 @@ export function CreditBadge({balance, onPress}: Props) {
   const styles = useStyles();
   const label = t('common.creditBalance', {count: balance});
   const badge = (
-    <View style={styles.badge}>
-      <Coin size={17} />
-      <Text
-        weight="extraBold"
-        color="credit"
-        tabular
-        maxFontSizeMultiplier={1.4}>
-        {formatCount(balance)}
-      </Text>
+    <View style={styles.backdrop}>
+      <View style={styles.badge}>
+        <Coin size={17} />
+        <Text
+          weight="extraBold"
+          color="credit"
+          tabular
+          maxFontSizeMultiplier={1.4}>
+          {formatCount(balance)}
+        </Text>
+      </View>
     </View>
   );
 
@@ -48,6 +50,8 @@ export function CreditBadge({balance, onPress}: Props) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   touchTarget: {minHeight: MIN_TOUCH_TARGET, justifyContent: 'center'},
+  // The badge's tint is translucent, and turns grey over a blue screen tint.
+  backdrop: {borderRadius: radii.pill, backgroundColor: colors.surface},
   badge: {
     ...getToneTint(colors, 'credit'),
     minHeight: 36,

@@ -24,8 +24,8 @@ export const browse = {
     playing: '{{title}} is playing. Pick another when it ends.',
   },
   noCredits: {
-    title: 'You’re out of credits',
-    message: 'One credit queues one track here.',
+    title: 'Each track here costs 1 credit',
+    message: 'Pick one, then buy credits to queue it.',
     action: 'Buy credits',
   },
   playlistChanged: {

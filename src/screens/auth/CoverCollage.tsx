@@ -50,7 +50,7 @@ const TILE_TO_WINDOW_WIDTH_RATIO = 0.345;
 
 /** Fills its parent with tilted covers that fade into the background. */
 export function CoverCollage() {
-  const {colors} = useTheme();
+  const {colors, isDark} = useTheme();
   const insets = useSafeAreaInsets();
   const tileSize = useWindowDimensions().width * TILE_TO_WINDOW_WIDTH_RATIO;
   const transparent = withAlpha(colors.background, 0);
@@ -90,7 +90,8 @@ export function CoverCollage() {
           withAlpha(colors.background, 0.6),
           colors.background,
         ]}
-        locations={[0.42, 0.76, 0.99]}
+        // A light fade washes colors out, so it starts lower.
+        locations={isDark ? [0.42, 0.76, 0.99] : [0.66, 0.86, 0.99]}
         style={StyleSheet.absoluteFill}
       />
     </View>

@@ -2,14 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {RequestRecord} from '../../api/types';
-import {
-  Card,
-  CREDIT_ICON,
-  Divider,
-  Icon,
-  Text,
-  TrackRow,
-} from '../../components';
+import {Card, Coin, Divider, Text, TrackRow} from '../../components';
 import {sumRefundedCredits} from '../../features/live/announcements';
 import {spacing} from '../../theme';
 import {UP_NEXT_ARTWORK_SIZE} from './UpNextRow';
@@ -21,9 +14,7 @@ export function CancelledRequests({requests}: {requests: RequestRecord[]}) {
   return (
     <Card style={styles.card}>
       <View accessible style={styles.summary}>
-        {refundedCredits > 0 && (
-          <Icon name={CREDIT_ICON} size={30} color="credit" />
-        )}
+        {refundedCredits > 0 && <Coin size={28} />}
         <View style={styles.summaryText}>
           {refundedCredits > 0 && (
             <Text variant="item" color="credit">

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {LiveSnapshot, MeCheckIn} from '../../api/types';
 import {
@@ -12,7 +12,7 @@ import {
   useLayoutMode,
 } from '../../components';
 import {useGetMeQuery} from '../../features/profile/profileApi';
-import {spacing} from '../../theme';
+import {createThemedStyles, radii, spacing} from '../../theme';
 
 type Props = {
   checkIn: MeCheckIn;
@@ -22,8 +22,9 @@ type Props = {
 
 export function LiveHeader({checkIn, mode, onCheckOut}: Props) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
-  const {isNarrow} = useLayoutMode();
+  const {isNarrow, isStacked} = useLayoutMode();
   const {data: me} = useGetMeQuery();
   const checkOutLabel = t('live.checkOut.action');
 
@@ -36,12 +37,16 @@ export function LiveHeader({checkIn, mode, onCheckOut}: Props) {
         <Text
           role="heading"
           variant="heading"
-          numberOfLines={isNarrow ? 2 : 1}
+          numberOfLines={isStacked ? 2 : 1}
           maxFontSizeMultiplier={1.2}>
           {checkIn.venueName}
         </Text>
       </View>
-      {mode === 'free' && <ModeTag mode="free" />}
+      {mode === 'free' && (
+        <View style={styles.tagBackdrop}>
+          <ModeTag mode="free" />
+        </View>
+      )}
       {mode === 'paid' && me && (
         <CreditBadge
           balance={me.creditBalance}
@@ -68,7 +73,7 @@ export function LiveHeader({checkIn, mode, onCheckOut}: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({colors}) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -77,4 +82,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   venue: {flex: 1},
-});
+  // A tag's tint is translucent, and the screen's tint must not show through it.
+  tagBackdrop: {borderRadius: radii.tag, backgroundColor: colors.surface},
+}));

@@ -117,6 +117,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     minHeight: 22,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
