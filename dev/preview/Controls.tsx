@@ -72,9 +72,21 @@ export function Controls() {
           </Text>
         </View>
       </View>
-      {Object.entries(CONTROL_GROUPS).map(([title, options]) => (
-        <ControlGroup key={title} title={title} options={options} />
-      ))}
+      <Text color="textSecondary">
+        Test login:{' '}
+        <Text selectable weight="bold">
+          sam@example.com
+        </Text>
+        , password{' '}
+        <Text selectable weight="bold">
+          jukepin-dev
+        </Text>
+      </Text>
+      <View style={styles.groups}>
+        {Object.entries(CONTROL_GROUPS).map(([title, options]) => (
+          <ControlGroup key={title} title={title} options={options} />
+        ))}
+      </View>
     </>
   );
 }
@@ -111,6 +123,12 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     marginBottom: spacing.xs,
   },
-  group: {gap: spacing.xs, paddingBottom: spacing.sm},
+  groups: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  group: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    gap: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   options: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
 });

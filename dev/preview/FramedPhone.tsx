@@ -49,6 +49,7 @@ const useStyles = createThemedStyles(({colors, isDark}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 40,
+    paddingHorizontal: spacing.lg,
     overflow: 'hidden',
     backgroundColor: isDark ? colors.surfaceRaised : colors.background,
   },
@@ -67,6 +68,6 @@ const useStyles = createThemedStyles(({colors, isDark}) => ({
     borderRadius: 15,
     backgroundColor: 'black',
   },
-  panel: {flexGrow: 0, width: 300, maxHeight: '100%'},
+  panel: {flexGrow: 0, flexShrink: 1, width: 500, maxHeight: '100%'},
   controls: {gap: spacing.md, paddingVertical: spacing.lg},
 }));
