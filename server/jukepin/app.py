@@ -78,6 +78,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     # A phone's HTTP stack would otherwise write responses to disk, where they outlive a logout.
     app.add_middleware(DefaultCacheControlMiddleware, directive="no-store")
     app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(live.SocketRoutingMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

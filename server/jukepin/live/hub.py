@@ -2,8 +2,8 @@
 
 import asyncio
 from collections import defaultdict
-from collections.abc import AsyncIterator, Awaitable, Callable, Collection, Iterator
-from contextlib import asynccontextmanager, contextmanager
+from collections.abc import AsyncIterator, Awaitable, Callable, Collection
+from contextlib import asynccontextmanager
 
 import structlog
 from pydantic_core import from_json
@@ -15,7 +15,7 @@ from jukepin.live.pings import ping_subscribers
 from jukepin.live.subscribers import Subscriber
 from jukepin.resources import Resources
 
-CONCURRENT_HANDSHAKE_LIMIT = 2
+CONCURRENT_HANDSHAKE_LIMIT = 1
 REDIS_POLL_TIMEOUT_SEC = 10
 RESTART_DELAY_SEC = 1
 
@@ -31,17 +31,15 @@ class EventHub:
         self._recheck_subscribers: set[Subscriber] = set()
         self._recheck_requested = asyncio.Event()
 
-    @contextmanager
-    def subscribe(self, subscriber: Subscriber) -> Iterator[None]:
+    def subscribe(self, subscriber: Subscriber) -> None:
         for topic in subscriber.topics:
             self._subscribers_by_topic[topic].add(subscriber)
-        try:
-            yield
-        finally:
-            for topic in subscriber.topics:
-                self._subscribers_by_topic[topic].discard(subscriber)
-                if not self._subscribers_by_topic[topic]:
-                    del self._subscribers_by_topic[topic]
+
+    def unsubscribe(self, subscriber: Subscriber) -> None:
+        for topic in subscriber.topics:
+            self._subscribers_by_topic[topic].discard(subscriber)
+            if not self._subscribers_by_topic[topic]:
+                del self._subscribers_by_topic[topic]
 
     def dispatch_messages(self, messages: list[TopicMessage]) -> None:
         for topic, payload in messages:

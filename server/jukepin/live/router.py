@@ -1,15 +1,18 @@
 from uuid import UUID
 
 from fastapi import APIRouter, WebSocket
+from starlette.routing import Router, WebSocketRoute
+from starlette.types import ASGIApp, Receive, Scope, Send
 
 from jukepin.auth.dependencies import PatronDep
 from jukepin.auth.sessions import authenticate_patron
+from jukepin.bearer import read_bearer_token
 from jukepin.checkins.errors import NotCheckedInError
 from jukepin.checkins.service import require_check_in
 from jukepin.errors import UnauthorizedError, describe_errors
 from jukepin.live.schemas import LiveSnapshot, SocketEvent
 from jukepin.live.snapshot import read_snapshot
-from jukepin.live.sockets import serve_socket
+from jukepin.live.sockets import SocketEndpoint
 from jukepin.live.subscribers import Subscriber
 from jukepin.resources import Resources, ResourcesDep
 from jukepin.venues.player_keys import authenticate_player
@@ -28,21 +31,38 @@ async def get_live_snapshot(
         return await read_snapshot(session, venue_id, caller.patron_id)
 
 
-@router.websocket("/venues/{venue_id}/events")
-async def stream_patron_events(websocket: WebSocket, venue_id: UUID) -> None:
-    async def authenticate(resources: Resources, token: str) -> Subscriber:
-        return Subscriber(venue_id, await authenticate_patron(resources, token))
-
-    await serve_socket(websocket, authenticate)
+async def authenticate_patron_socket(resources: Resources, websocket: WebSocket) -> Subscriber:
+    patron = await authenticate_patron(resources, read_bearer_token(websocket))
+    return Subscriber(websocket.path_params["venue_id"], patron)
 
 
-@router.websocket("/player/events")
-async def stream_player_events(websocket: WebSocket) -> None:
-    async def authenticate(resources: Resources, player_key: str) -> Subscriber:
-        player = await authenticate_player(resources, player_key)
-        return Subscriber(player.venue_id, player)
+async def authenticate_player_socket(resources: Resources, websocket: WebSocket) -> Subscriber:
+    player = await authenticate_player(resources, read_bearer_token(websocket))
+    return Subscriber(player.venue_id, player)
 
-    await serve_socket(websocket, authenticate)
+
+socket_router = Router(
+    [
+        WebSocketRoute(
+            "/venues/{venue_id:uuid}/events", SocketEndpoint(authenticate_patron_socket)
+        ),
+        WebSocketRoute("/player/events", SocketEndpoint(authenticate_player_socket)),
+    ]
+)
+
+
+class SocketRoutingMiddleware:
+    """Routes sockets past the HTTP middleware and FastAPI's dependency resolution.
+
+    Each layer that a socket passes through stays in memory for as long as the socket is open.
+    """
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        app = socket_router if scope["type"] == "websocket" else self.app
+        await app(scope, receive, send)
 
 
 # OpenAPI has no WebSocket paths; a webhook is its way to describe a message that the server sends.

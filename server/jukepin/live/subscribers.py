@@ -1,7 +1,6 @@
 """An open socket, as the hub sees it."""
 
 import asyncio
-from collections import deque
 from enum import IntEnum
 from uuid import UUID
 
@@ -25,8 +24,8 @@ class Subscriber:
         self.venue_id = venue_id
         self.identity = identity
         self.close_code: CloseCode | None = None
-        self._payloads: deque[str] = deque()
-        # Cheaper than an asyncio.Event, of which every delivery would set and await one.
+        # An asyncio.Queue would add 3 KB to each socket, and time to each delivery.
+        self._payloads: list[str] = []
         self._changed: asyncio.Future[None] | None = None
 
     @property
@@ -58,7 +57,7 @@ class Subscriber:
                 return self.close_code
             self._changed = asyncio.Future()
             await self._changed
-        return self._payloads.popleft()
+        return self._payloads.pop(0)
 
     def _wake_sender(self) -> None:
         if self._changed is not None and not self._changed.done():
