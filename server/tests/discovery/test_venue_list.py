@@ -47,6 +47,14 @@ async def test_search_ignores_case_accents_and_word_order(factory, patron, query
     assert await list_names(patron, **ORIGIN, q=query) == ["Café Brønd"]
 
 
+@pytest.mark.parametrize("query", ["酒", "居酒", "酒屋", "屋 b", "b-7", "7"])
+async def test_one_or_two_characters_match_at_any_offset(factory, patron, query):
+    await factory.create_venue(name="居酒屋 B7")
+    await factory.create_venue(name="Harbour Lounge")
+
+    assert await list_names(patron, **ORIGIN, q=query) == ["居酒屋 B7"]
+
+
 async def test_orders_by_name_without_coordinates(factory, patron):
     await factory.create_online_venue(name="Zinc")
     await factory.create_venue(name="Écluse")
