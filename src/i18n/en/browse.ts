@@ -46,7 +46,7 @@ export const browse = {
   },
   emptyPlaylist: {
     title: 'No tracks to pick yet',
-    message: 'They appear as soon as the venue adds some.',
+    message: 'They appear when the venue adds some.',
   },
   backToLive: 'Back to Live',
   sheet: {

@@ -4,6 +4,7 @@ export const credits = {
   balanceCaption_other: 'credits · one credit queues one track',
   packs: {
     label: 'Credit packs',
+    loadFailed: 'Couldn’t load the credit packs',
     bestValue: 'Best value',
     pricePerTrack: '{{price}} a track',
   },

@@ -95,7 +95,13 @@ function BuyCreditsContent({buyCredits, inlineActions}: ContentProps) {
     );
   }
   if (loadError) {
-    return <ErrorState error={loadError} onRetry={buyCredits.refetch} />;
+    return (
+      <ErrorState
+        title={t('credits.packs.loadFailed')}
+        error={loadError}
+        onRetry={buyCredits.refetch}
+      />
+    );
   }
 
   return (

@@ -104,6 +104,22 @@ test('offers Check in for a listed venue before its details arrive', async () =>
   expect(await screen.findByRole('button', {name: 'Check in'})).toBeEnabled();
 });
 
+test('loads the schedule of a listed venue on a retry after a server error', async () => {
+  const {api} = await renderDiscover([buildVenueAt('Harbour Lounge', 120)], {
+    routes: {'GET /venues/:id': () => errorResponse(500, 'internal_error')},
+  });
+  await pressButton(/^Harbour Lounge/);
+  await screen.findByText('Couldn’t load the schedule');
+  api.on(
+    'GET /venues/:id',
+    buildVenueDetail({id: 'Harbour Lounge', activePlaylistName: 'Late Disco'}),
+  );
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Late Disco')).toBeOnTheScreen();
+});
+
 test('loads the venue on a retry after a server error', async () => {
   const {api} = await renderVenue(() => errorResponse(500, 'internal_error'));
   await screen.findByText('Couldn’t load this venue');

@@ -129,9 +129,7 @@ form .button {
 }
 
 .button-danger {
-  border-color: rgb(var(--danger-rgb) / 30%);
-  background: rgb(var(--danger-rgb) / 12%);
-  color: rgb(var(--danger-rgb));
+  background: var(--destructive);
 }
 
 .alternative {

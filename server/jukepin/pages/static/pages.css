@@ -37,6 +37,7 @@
   --text: #101624;
   --text-secondary: #4f596b;
   --accent: #2559d6;
+  --destructive: #c4321f;
   --accent-text: #2254cc;
   --accent-rgb: 34 84 204;
   --credit-rgb: 133 84 0;
@@ -55,6 +56,7 @@
     --text: #f2f4f8;
     --text-secondary: #a3abba;
     --accent: #2f68ee;
+    --destructive: #cf3826;
     --accent-text: #7ba5ff;
     --accent-rgb: 123 165 255;
     --credit-rgb: 245 184 75;
