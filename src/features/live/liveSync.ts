@@ -3,6 +3,7 @@ import type {AppThunk} from '../../store';
 import {signedOut} from '../auth/sessionSlice';
 import {applyVenueEvent, type VenueEvent} from './applyVenueEvent';
 import {connectionStatusChanged, serverTimeReceived} from './connectionSlice';
+import {markOwnRequest} from './liveActions';
 import {liveApi} from './liveApi';
 import {openReconnectingSocket} from './reconnectingSocket';
 
@@ -109,6 +110,10 @@ export function startLiveSync(
       } else if (event.type === 'balance' || event.type === 'requestUpdated') {
         // These events are unordered, so their payload may already be outdated.
         dispatch(invalidateTags(['Me', 'Requests']));
+        if (event.type === 'requestUpdated') {
+          // Ownership is never outdated, and this phone may not have seen the POST's response.
+          scheduleTask(async () => dispatch(markOwnRequest(event.item)));
+        }
       } else {
         scheduleTask(() => handleVenueEvent(event));
       }
@@ -122,6 +127,10 @@ export function startLiveSync(
       } else if (code === NOT_CHECKED_IN_CLOSE_CODE) {
         // /me tells why the check-in ended, and its answer stops this sync.
         dispatch(invalidateTags(['Me', 'Requests']));
+        if (event.type === 'requestUpdated') {
+          // Ownership is never outdated, and this phone may not have seen the POST's response.
+          scheduleTask(async () => dispatch(markOwnRequest(event.item)));
+        }
       } else {
         dispatch(connectionStatusChanged('interrupted'));
       }

@@ -183,6 +183,17 @@ describe('Up Next', () => {
     expect(listUpNextRows()[0]).toHaveTextContent(/Yours/);
   });
 
+  test('marks an own request whose response this phone never received', async () => {
+    const {emit} = await renderLive();
+
+    await emit(buildQueueEvent(2, {added: ['Saltwater']}), {
+      type: 'requestUpdated',
+      item: buildQueueItem({id: 'Saltwater'}),
+    });
+
+    expect(listUpNextRows()[0]).toHaveTextContent(/Yours/);
+  });
+
   test('gives the position of an own request far down the list', async () => {
     await renderLive({
       snapshot: {
