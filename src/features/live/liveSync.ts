@@ -127,10 +127,6 @@ export function startLiveSync(
       } else if (code === NOT_CHECKED_IN_CLOSE_CODE) {
         // /me tells why the check-in ended, and its answer stops this sync.
         dispatch(invalidateTags(['Me', 'Requests']));
-        if (event.type === 'requestUpdated') {
-          // Ownership is never outdated, and this phone may not have seen the POST's response.
-          scheduleTask(async () => dispatch(markOwnRequest(event.item)));
-        }
       } else {
         dispatch(connectionStatusChanged('interrupted'));
       }
