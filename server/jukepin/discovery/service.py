@@ -48,8 +48,11 @@ LISTED_COLUMNS = (
 SELECT_DETAIL = select(*LISTED_COLUMNS, Venue).where(Venue.id == bindparam("venue_id"))
 SELECT_VENUES = select(*LISTED_COLUMNS).limit(bindparam("row_limit"))
 SELECT_BY_NAME = SELECT_VENUES.order_by(Venue.search_name)
+# Equal to IS_ONLINE. The planner takes the flag and the heartbeat for independent, so with that
+# form it expects too few online venues, and sorts every match of a frequent word.
+IS_ONLINE_FOR_PLANNER = Venue.online & (IS_ONLINE | ~Venue.online)
 # One query for each group, because an index can only order by distance alone.
-SELECT_ONLINE = SELECT_VENUES.where(IS_ONLINE).order_by(CHORD)
+SELECT_ONLINE = SELECT_VENUES.where(IS_ONLINE_FOR_PLANNER).order_by(CHORD)
 SELECT_OFFLINE = SELECT_VENUES.where(~IS_ONLINE).order_by(CHORD)
 # The enclosing cube is what lets the index scan stop at the radius.
 IS_IN_RADIUS = VENUE_POINT.bool_op("<@")(func.cube_enlarge(ORIGIN_POINT, MAX_CHORD, 3)) & (

@@ -88,6 +88,8 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_venues_search_grams"), "venues", ["search_grams"], postgresql_using="gin"
     )
+    # The planner estimates a word's frequency from these names, by default only 100 of them.
+    op.execute("ALTER TABLE venues ALTER COLUMN search_name SET STATISTICS 1000")
     op.create_index(op.f("ix_venues_search_name"), "venues", ["search_name"], unique=False)
     op.create_index(
         "ix_venues_search_name_trigram",
