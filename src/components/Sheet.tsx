@@ -17,6 +17,7 @@ import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, radii, spacing, withAlpha} from '../theme';
+import {registerOpenSheet} from './openSheets';
 import {useSheetMotion} from './useSheetMotion';
 
 type Props = {
@@ -76,6 +77,8 @@ export function Sheet({
     }
     wasVisibleRef.current = visible;
   }, [visible]);
+
+  useEffect(() => (visible ? registerOpenSheet() : undefined), [visible]);
 
   function requestDismiss(): void {
     if (dismissible) {

@@ -1,5 +1,6 @@
 import {useCallback, useEffect} from 'react';
 
+import {useIsSheetOpen} from '../../components';
 import {selectIsForeground} from '../../store/deviceSlice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {announcementDismissed, selectAnnouncements} from './activitySlice';
@@ -13,14 +14,20 @@ const DISPLAY_DURATIONS_MS: Record<Announcement['kind'], number> = {
   checkInExpired: 10_000,
 };
 
-/** Returns the announcement to show now, and dismisses it after its time in the foreground. */
+/**
+ * Returns the announcement to show now, and dismisses it after its display duration. In the
+ * background and under a sheet it is held, and its duration starts again afterwards.
+ */
 export function useAnnouncement(): {
   announcement: Announcement | undefined;
   dismissAnnouncement: () => void;
 } {
   const dispatch = useAppDispatch();
+  const isSheetOpen = useIsSheetOpen();
   const announcement = useAppSelector(state =>
-    selectIsForeground(state) ? selectAnnouncements(state)[0] : undefined,
+    selectIsForeground(state) && !isSheetOpen
+      ? selectAnnouncements(state)[0]
+      : undefined,
   );
 
   const dismissAnnouncement = useCallback(() => {
