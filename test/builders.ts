@@ -1,5 +1,6 @@
 import type {Page} from '../src/api/pagination';
 import type {
+  CheckIn,
   LiveSnapshot,
   Me,
   Purchase,
@@ -9,8 +10,6 @@ import type {
   Venue,
   VenueDetail,
 } from '../src/api/types';
-
-type MeCheckIn = NonNullable<Me['checkIn']>;
 
 const CHECK_IN_DURATION_MS = 4 * 60 * 60 * 1000;
 
@@ -35,7 +34,7 @@ export function buildMe(overrides: Partial<Me> = {}): Me {
   };
 }
 
-export function buildCheckIn(overrides: Partial<MeCheckIn> = {}): MeCheckIn {
+export function buildCheckIn(overrides: Partial<CheckIn> = {}): CheckIn {
   return {
     id: 'check-in-1',
     patronId: 'patron-1',

@@ -4,7 +4,6 @@ import {type CombinedState, createApi} from '@reduxjs/toolkit/query/react';
 import {baseQuery} from './baseQuery';
 
 const TAG_TYPES = [
-  'CreditPacks',
   'Genres',
   'Live',
   'Me',

@@ -17,7 +17,7 @@ export type ApiRequest = {
   headers?: Record<string, string>;
 };
 
-export type ApiResult = {data: unknown; error?: undefined} | {error: ApiError};
+type ApiResult = {data: unknown; error?: undefined} | {error: ApiError};
 
 type RequestOptions = {
   /** Names the request in crash reports, since its URL may hold coordinates. */

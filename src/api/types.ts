@@ -9,7 +9,6 @@ export type ErrorBody = Schemas['ErrorBody'];
 export type Genre = Schemas['Genre'];
 export type LiveSnapshot = Schemas['LiveSnapshot'];
 export type Me = Schemas['Me'];
-export type MeCheckIn = NonNullable<Me['checkIn']>;
 export type NowPlaying = Schemas['NowPlaying'];
 export type Place = Schemas['Place'];
 export type Purchase = Schemas['Purchase'];

@@ -1,5 +1,5 @@
 import {Image} from 'expo-image';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {resolveApiUrl} from '../api/url';
 import {useServices} from '../services/context';
@@ -21,7 +21,6 @@ type Props = {
   track: ArtworkSource;
   size: number;
   radius?: number;
-  style?: StyleProp<ViewStyle>;
 };
 
 export function getTrackColor(track: ArtworkSource): string {
@@ -29,12 +28,7 @@ export function getTrackColor(track: ArtworkSource): string {
 }
 
 /** The track's image over its cover, which shows while it loads or if it fails. */
-export function Artwork({
-  track,
-  size,
-  radius = getCoverRadius(size),
-  style,
-}: Props) {
+export function Artwork({track, size, radius = getCoverRadius(size)}: Props) {
   const {apiUrl} = useServices();
   const isReducedMotion = useReducedMotion();
   const url =
@@ -46,7 +40,6 @@ export function Artwork({
       style={[
         styles.artwork,
         {width: size, height: size, borderRadius: radius},
-        style,
       ]}>
       <Cover id={track.id} />
       {url ? (

@@ -16,7 +16,6 @@ type CardProps = {
   /** Keeps the border and omits the fill. */
   outlined?: boolean;
   onPress?: () => void;
-  disabled?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 };
@@ -26,7 +25,6 @@ export function Card({
   tone,
   outlined = false,
   onPress,
-  disabled,
   accessibilityLabel,
   style,
 }: CardProps) {
@@ -42,7 +40,6 @@ export function Card({
   return onPress ? (
     <PressableScale
       aria-label={accessibilityLabel}
-      disabled={disabled}
       onPress={onPress}
       style={cardStyle}>
       {children}

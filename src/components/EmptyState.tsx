@@ -1,11 +1,5 @@
 import {type ReactNode, useState} from 'react';
-import {
-  ScrollView,
-  type StyleProp,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 
 import {createThemedStyles, radii, spacing, withAlpha} from '../theme';
 import {Button, type ButtonVariant} from './Button';
@@ -29,7 +23,6 @@ type Props = {
   secondaryAction?: Action;
   /** Details, drawn between the message and the actions. */
   children?: ReactNode;
-  style?: StyleProp<ViewStyle>;
 };
 
 export function EmptyState({
@@ -39,7 +32,6 @@ export function EmptyState({
   action,
   secondaryAction,
   children,
-  style,
 }: Props) {
   const styles = useStyles();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
@@ -54,7 +46,6 @@ export function EmptyState({
     <ScrollView
       keyboardShouldPersistTaps="handled"
       onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
-      style={style}
       contentContainerStyle={styles.content}>
       {haloSize >= MIN_HALO_SIZE && (
         <View style={[styles.ring, {width: haloSize, height: haloSize}]}>

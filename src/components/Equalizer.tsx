@@ -1,10 +1,4 @@
-import {
-  Animated,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import {Animated, StyleSheet, View} from 'react-native';
 
 import {type ColorName, useTheme} from '../theme';
 import {useOscillation} from './useOscillation';
@@ -23,14 +17,12 @@ type Props = {
   size?: number;
   color?: ColorName;
   paused?: boolean;
-  style?: StyleProp<ViewStyle>;
 };
 
 export function Equalizer({
   size = 14,
   color = 'accentText',
   paused = false,
-  style,
 }: Props) {
   const {colors} = useTheme();
   const progress = useOscillation(PERIOD_MS, paused);
@@ -43,7 +35,7 @@ export function Equalizer({
   };
 
   return (
-    <View aria-hidden style={[styles.bars, {gap: size * 0.12}, style]}>
+    <View aria-hidden style={[styles.bars, {gap: size * 0.12}]}>
       {BAR_KEYFRAMES.map((heights, index) => {
         const scaleY = progress.interpolate({
           inputRange: KEYFRAME_TIMES,

@@ -10,7 +10,6 @@ type Props = {
   onPress: () => void;
   /** Omits the circle, for use inside a field or a banner. */
   plain?: boolean;
-  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -19,7 +18,6 @@ export function IconButton({
   accessibilityLabel,
   onPress,
   plain = false,
-  disabled = false,
   style,
 }: Props) {
   const styles = useStyles();
@@ -27,13 +25,12 @@ export function IconButton({
   return (
     <PressableScale
       aria-label={accessibilityLabel}
-      disabled={disabled}
       onPress={onPress}
       style={[styles.touchTarget, !plain && styles.circle, style]}>
       <Icon
         name={icon}
         size={plain ? 18 : 24}
-        color={plain || disabled ? 'textMuted' : 'text'}
+        color={plain ? 'textMuted' : 'text'}
       />
     </PressableScale>
   );

@@ -1,4 +1,4 @@
-import {type StyleProp, View, type ViewStyle} from 'react-native';
+import {View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 
 import {darkColors, useTheme} from '../theme';
@@ -13,16 +13,15 @@ type Props = {
   /** The height. The pin's tip is at the bottom center. */
   size: number;
   muted?: boolean;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** A map pin holding a record: the logo, and a venue's pin on the map. */
-export function Mark({size, muted = false, style}: Props) {
+export function Mark({size, muted = false}: Props) {
   const {colors} = useTheme();
   const recordColor = darkColors.background;
 
   return (
-    <View aria-hidden style={style}>
+    <View aria-hidden>
       <Svg
         width={(size * VIEW_WIDTH) / VIEW_HEIGHT}
         height={size}

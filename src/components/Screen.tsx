@@ -1,11 +1,6 @@
 import {LinearGradient} from 'expo-linear-gradient';
 import type {ReactNode} from 'react';
-import {
-  KeyboardAvoidingView,
-  type StyleProp,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {type Edge, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, spacing, useTheme, withAlpha} from '../theme';
@@ -21,7 +16,6 @@ type Props = {
   footer?: ReactNode;
   /** Shrinks the content above the keyboard, which an edge-to-edge Android window does not do. */
   avoidsKeyboard?: boolean;
-  style?: StyleProp<ViewStyle>;
 };
 
 export function Screen({
@@ -30,7 +24,6 @@ export function Screen({
   tint,
   footer,
   avoidsKeyboard = false,
-  style,
 }: Props) {
   const styles = useStyles();
   const {isDark} = useTheme();
@@ -54,7 +47,7 @@ export function Screen({
         behavior="padding"
         enabled={avoidsKeyboard}
         style={styles.content}>
-        <View style={[styles.content, style]}>{children}</View>
+        <View style={styles.content}>{children}</View>
       </KeyboardAvoidingView>
       {footer ? (
         <View style={styles.footer}>

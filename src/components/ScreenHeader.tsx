@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../theme';
 import {IconButton} from './IconButton';
@@ -15,7 +15,6 @@ type Props = {
   onBack: () => void;
   backIcon?: 'chevron-left' | 'close';
   trailing?: ReactNode;
-  style?: StyleProp<ViewStyle>;
 };
 
 export function ScreenHeader({
@@ -24,12 +23,11 @@ export function ScreenHeader({
   onBack,
   backIcon = 'chevron-left',
   trailing,
-  style,
 }: Props) {
   const {t} = useTranslation();
 
   return (
-    <View style={[styles.header, style]}>
+    <View style={styles.header}>
       <IconButton
         icon={backIcon}
         accessibilityLabel={t(

@@ -15,7 +15,7 @@ import {IconButton} from './IconButton';
 /** The API refuses a longer query. */
 const MAX_QUERY_LENGTH = 100;
 
-type Props = Omit<TextInputProps, 'style'> & {
+type Props = Omit<TextInputProps, 'style' | 'onBlur'> & {
   value: string;
   onChangeText: (text: string) => void;
   placeholder: string;
@@ -28,7 +28,6 @@ export function SearchField({
   icon = 'magnify',
   style,
   onFocus,
-  onBlur,
   ...inputProps
 }: Props) {
   const {t} = useTranslation();
@@ -55,10 +54,7 @@ export function SearchField({
           setIsFocused(true);
           onFocus?.(event);
         }}
-        onBlur={event => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        onBlur={() => setIsFocused(false)}
         style={styles.input}
       />
       <Icon

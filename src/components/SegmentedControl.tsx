@@ -1,4 +1,4 @@
-import {type StyleProp, View, type ViewStyle} from 'react-native';
+import {View} from 'react-native';
 
 import {createThemedStyles, MIN_TOUCH_TARGET, radii, spacing} from '../theme';
 import {PressableScale} from './PressableScale';
@@ -9,19 +9,17 @@ type Props<Value extends string> = {
   options: readonly {value: Value; label: string}[];
   value: Value;
   onChange: (value: Value) => void;
-  style?: StyleProp<ViewStyle>;
 };
 
 export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-  style,
 }: Props<Value>) {
   const styles = useStyles();
 
   return (
-    <View role="tablist" style={[styles.track, style]}>
+    <View role="tablist" style={styles.track}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (

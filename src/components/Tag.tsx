@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {type StyleProp, View, type ViewStyle} from 'react-native';
+import {View} from 'react-native';
 
 import {
   createThemedStyles,
@@ -18,7 +18,6 @@ type TagProps = {
   /** White on the accent color, whatever the tone. */
   solid?: boolean;
   dot?: boolean;
-  style?: StyleProp<ViewStyle>;
 };
 
 export function Tag({
@@ -26,7 +25,6 @@ export function Tag({
   tone = 'neutral',
   solid = false,
   dot = false,
-  style,
 }: TagProps) {
   const styles = useStyles();
   const {colors} = useTheme();
@@ -37,7 +35,7 @@ export function Tag({
       : {backgroundColor: getToneTint(colors, tone).backgroundColor};
 
   return (
-    <View style={[styles.tag, solid ? styles.solid : toneStyle, style]}>
+    <View style={[styles.tag, solid ? styles.solid : toneStyle]}>
       {dot && <View style={[styles.dot, {backgroundColor: colors[color]}]} />}
       <Text
         variant="overline"
@@ -54,20 +52,13 @@ export function Tag({
 type ModeTagProps = {
   mode: 'free' | 'paid';
   muted?: boolean;
-  style?: StyleProp<ViewStyle>;
 };
 
-export function ModeTag({mode, muted = false, style}: ModeTagProps) {
+export function ModeTag({mode, muted = false}: ModeTagProps) {
   const {t} = useTranslation();
   const tone = mode === 'free' ? 'success' : 'credit';
 
-  return (
-    <Tag
-      label={t(`common.${mode}`)}
-      tone={muted ? 'neutral' : tone}
-      style={style}
-    />
-  );
+  return <Tag label={t(`common.${mode}`)} tone={muted ? 'neutral' : tone} />;
 }
 
 const useStyles = createThemedStyles(({colors}) => ({

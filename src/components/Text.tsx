@@ -14,7 +14,7 @@ import {
   useTheme,
 } from '../theme';
 
-export type TextProps = NativeTextProps & {
+type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeightName;

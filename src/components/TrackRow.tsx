@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {type StyleProp, View, type ViewStyle} from 'react-native';
 
 import {createThemedStyles, getToneTint, radii, spacing} from '../theme';
+import {formatArtist} from '../utils/format';
 import {Artwork, type ArtworkSource} from './Artwork';
 import {getCoverRadius} from './cover/Cover';
 import {Skeleton} from './Skeleton';
@@ -31,7 +31,6 @@ export function TrackRow({
   highlighted = false,
   style,
 }: TrackRowProps) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {isNarrow, isStacked} = useLayoutMode();
 
@@ -46,7 +45,7 @@ export function TrackRow({
             {track.title}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {subtitle ?? (track.artist || t('common.unknownArtist'))}
+            {subtitle ?? formatArtist(track)}
           </Text>
         </View>
         {isStacked ? (

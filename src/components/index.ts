@@ -19,6 +19,7 @@ export {CREDIT_ICON, Icon, type IconName} from './Icon';
 export {IconButton} from './IconButton';
 export {List, type ListRef} from './List';
 export {Mark} from './Mark';
+export {OfflineBanner, OfflineState} from './OfflineNotices';
 export {useIsSheetOpen} from './openSheets';
 export {PressableScale} from './PressableScale';
 export {Screen} from './Screen';

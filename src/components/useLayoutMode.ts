@@ -4,7 +4,7 @@ import {useWindowDimensions} from 'react-native';
 const MIN_REGULAR_WIDTH = 350;
 const MIN_ROW_WIDTH = 270;
 
-export type LayoutMode = {
+type LayoutMode = {
   /** A small phone or enlarged text: shorten labels and let titles wrap. */
   isNarrow: boolean;
   /** Much enlarged text: move what sits beside a title to a line of its own. */

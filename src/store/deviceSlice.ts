@@ -15,8 +15,11 @@ export const deviceSlice = createSlice({
     /** True without a network, and on a network with no route to the API. */
     selectIsOffline: device => !device.isOnline,
     selectIsForeground: device => device.isForeground,
+    selectIsOnlineInForeground: device =>
+      device.isOnline && device.isForeground,
   },
 });
 
 export const {connectivityChanged, foregroundChanged} = deviceSlice.actions;
-export const {selectIsForeground, selectIsOffline} = deviceSlice.selectors;
+export const {selectIsForeground, selectIsOffline, selectIsOnlineInForeground} =
+  deviceSlice.selectors;

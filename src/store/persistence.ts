@@ -20,7 +20,7 @@ const STORAGE_KEY_PREFIX = 'jukepin:v1:';
 
 type Queries = RootState['api']['queries'];
 
-export type PersistedState = {slices: Partial<RootState>; queries: Queries};
+type PersistedState = {slices: Partial<RootState>; queries: Queries};
 
 type StorageRecord = {
   key: string;

@@ -66,7 +66,7 @@ export const toneColorNames = {
   neutral: 'textSecondary',
 } as const satisfies Record<Tone, ColorName>;
 
-export type Tint = {backgroundColor: string; borderColor: string};
+type Tint = {backgroundColor: string; borderColor: string};
 
 /** Adds an alpha channel (0 to 1) to a `#RRGGBB` color. */
 export function withAlpha(hexColor: string, alpha: number): string {

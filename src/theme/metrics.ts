@@ -3,7 +3,6 @@ export const spacing = {
   sm: 8,
   md: 12,
   lg: 16,
-  xl: 20,
   xxl: 24,
   xxxl: 32,
   screen: 20,

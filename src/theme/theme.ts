@@ -2,7 +2,7 @@ import {StyleSheet, useColorScheme} from 'react-native';
 
 import {type Colors, darkColors, lightColors} from './colors';
 
-export type Theme = {isDark: boolean; colors: Colors};
+type Theme = {isDark: boolean; colors: Colors};
 
 const darkTheme: Theme = {isDark: true, colors: darkColors};
 const lightTheme: Theme = {isDark: false, colors: lightColors};

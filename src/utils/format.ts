@@ -1,2 +1,3 @@
+export * from './formatArtist';
 export * from './formatQuantity';
 export * from './formatTime';

@@ -4,7 +4,7 @@ import {getDeviceHourCycle, getDeviceLocale} from '../i18n/deviceLocale';
 import {i18n} from '../i18n/i18n';
 
 /** An ISO 8601 string, a Date or epoch milliseconds. */
-export type Instant = string | Date | number;
+type Instant = string | Date | number;
 
 const EVENING_START_HOUR = 17;
 const NIGHT_END_HOUR = 5;

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {G} from 'react-native-svg';
 
 import {useTheme} from '../../theme';
@@ -17,7 +17,6 @@ type Props = {
   muted?: boolean;
   pattern?: CoverPattern;
   paletteIndex?: number;
-  style?: StyleProp<ViewStyle>;
 };
 
 export function getCoverRadius(size: number): number {
@@ -32,7 +31,6 @@ export const Cover = memo(function Cover({
   muted = false,
   pattern,
   paletteIndex,
-  style,
 }: Props) {
   const {isDark} = useTheme();
   const design = getCoverDesign(id);
@@ -51,7 +49,6 @@ export const Cover = memo(function Cover({
           ? StyleSheet.absoluteFill
           : {width: size, height: size},
         {borderRadius: radius, backgroundColor: palette.background},
-        style,
       ]}>
       <Svg
         width="100%"

@@ -3,7 +3,7 @@ import {type CoverPattern, coverPatterns} from './patterns';
 
 const PATTERN_NAMES = Object.keys(coverPatterns) as CoverPattern[];
 
-export type CoverDesign = {
+type CoverDesign = {
   pattern: CoverPattern;
   palette: CoverPalette;
   isMirrored: boolean;

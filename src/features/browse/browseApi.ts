@@ -2,7 +2,7 @@ import {baseApi} from '../../api/baseApi';
 import {cursorPageOptions} from '../../api/pagination';
 import type {Genre, QueueItem, TrackPage} from '../../api/types';
 
-export type TrackFilter = {
+type TrackFilter = {
   venueId: string;
   query: string;
   genre: string | null;

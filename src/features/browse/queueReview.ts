@@ -23,7 +23,7 @@ export type QueueReview = {
 
 export type QueueStep = QueueReview | QueueOutcome;
 
-export type ReviewInput = {
+type ReviewInput = {
   trackId: string;
   /** The cost at the moment that the patron opened the review. */
   shownCredits: number;

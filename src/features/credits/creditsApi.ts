@@ -21,7 +21,6 @@ export const creditsApi = baseApi.injectEndpoints({
           });
         return {data: buildPackCatalog(packs, storePacks)};
       },
-      providesTags: ['CreditPacks'],
     }),
     createPurchase: build.mutation<Purchase, PurchaseRequest>({
       query: data => ({url: '/purchases', method: 'POST', data}),

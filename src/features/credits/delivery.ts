@@ -10,7 +10,7 @@ import {
   selectDeliveries,
 } from './deliveriesSlice';
 
-export type DeliverySummary = {
+type DeliverySummary = {
   deliveries: Delivery[];
   /** Both counts omit transactions that were credited before. */
   creditedCount: number;

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 
 import {useServices} from '../../services/context';
-import {selectIsForeground, selectIsOffline} from '../../store/deviceSlice';
+import {selectIsOnlineInForeground} from '../../store/deviceSlice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {deliverUnfinishedPurchases} from './delivery';
 
@@ -9,9 +9,7 @@ import {deliverUnfinishedPurchases} from './delivery';
 export function useDeliverPurchases(): void {
   const dispatch = useAppDispatch();
   const {billing} = useServices();
-  const isActive = useAppSelector(
-    state => selectIsForeground(state) && !selectIsOffline(state),
-  );
+  const isActive = useAppSelector(selectIsOnlineInForeground);
 
   useEffect(() => {
     if (!isActive) {

@@ -19,7 +19,7 @@ export type VenueGroup = {
   expansionZoom: number | null;
 };
 
-export type ClusterIndex = Supercluster<{venue: Venue}>;
+type ClusterIndex = Supercluster<{venue: Venue}>;
 
 export function createClusterIndex(venues: Venue[]): ClusterIndex {
   return new Supercluster<{venue: Venue}>({

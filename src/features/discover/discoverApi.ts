@@ -11,7 +11,7 @@ export type VenueQuery = {
 /** GET /venues returns at most this many venues. */
 export const MAX_VENUE_COUNT = 200;
 
-export const discoverApi = baseApi.injectEndpoints({
+const discoverApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getVenues: build.query<Venue[], VenueQuery>({
       query: params => ({url: '/venues', params}),

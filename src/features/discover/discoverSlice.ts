@@ -3,7 +3,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Place, Venue} from '../../api/types';
 
 export type DiscoverTab = 'map' | 'list';
-export type CachedVenueList = {venues: Venue[]; loadedAtMs: number};
+type CachedVenueList = {venues: Venue[]; loadedAtMs: number};
 
 type DiscoverState = {
   tab: DiscoverTab;

@@ -2,7 +2,7 @@ import {getErrorMessage, i18n} from '../../i18n';
 import type {Area} from './areas';
 import type {Discover} from './useDiscover';
 
-export type EmptyMessage = {
+type EmptyMessage = {
   kind: 'offline' | 'failed' | 'noMatch' | 'noVenues';
   title: string;
   message: string;

@@ -8,8 +8,7 @@ import type {
 } from '../../services/location';
 import type {AppThunk} from '../../store';
 
-export type LocationStatus =
-  'unrequested' | 'locating' | 'located' | LocationFailure;
+type LocationStatus = 'unrequested' | 'locating' | 'located' | LocationFailure;
 
 type LocationState = {status: LocationStatus; position: DevicePosition | null};
 

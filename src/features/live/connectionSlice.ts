@@ -1,10 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 /** `connecting` lasts until the first ping confirms the snapshot, or the first failure. */
-export type ConnectionStatus = 'connecting' | 'live' | 'interrupted';
+type ConnectionStatus = 'connecting' | 'live' | 'interrupted';
 
 /** The server's time, and the phone's monotonic clock when it arrived. */
-export type ClockSample = {serverTimeMs: number; monotonicMs: number};
+type ClockSample = {serverTimeMs: number; monotonicMs: number};
 
 type ConnectionState = {
   status: ConnectionStatus;

@@ -10,7 +10,7 @@ import {
   selectSnapshotError,
 } from './selectors';
 
-export type Live = {
+type Live = {
   checkIn: Me['checkIn'];
   snapshot: LiveSnapshot | undefined;
   /** True while the device is offline or the connection is interrupted. */

@@ -1,7 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect} from 'react';
 
-import {selectIsForeground, selectIsOffline} from '../../store/deviceSlice';
+import {selectIsOnlineInForeground} from '../../store/deviceSlice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectToken} from '../auth/sessionSlice';
 import {selectHasOpenRequests} from './activitySlice';
@@ -18,9 +18,7 @@ export function useLiveSync(): void {
   const checkInId = useAppSelector(state => selectCheckIn(state)?.id);
   const venueId = useAppSelector(state => selectCheckIn(state)?.venueId);
   const hasOpenRequests = useAppSelector(selectHasOpenRequests);
-  const isActive = useAppSelector(
-    state => selectIsForeground(state) && !selectIsOffline(state),
-  );
+  const isActive = useAppSelector(selectIsOnlineInForeground);
 
   // Keeps the snapshot cached while the sync is stopped. The sync does the refetching.
   liveApi.endpoints.getLive.useQuerySubscription(venueId ?? skipToken, {

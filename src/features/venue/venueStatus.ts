@@ -2,7 +2,7 @@ import type {Venue} from '../../api/types';
 import {i18n} from '../../i18n';
 import {formatUpcomingTime} from '../../utils/format';
 
-export type OfflineReason = 'back' | 'temporarilyOffline' | 'unscheduled';
+type OfflineReason = 'back' | 'temporarilyOffline' | 'unscheduled';
 
 /** `nextOpenAt` is in the past while a scheduled slot is running. */
 export function getOfflineReason(

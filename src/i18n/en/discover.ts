@@ -17,7 +17,6 @@ export const discover = {
     area: 'Search area',
     areaShort: 'Area',
     areaExpanded: 'Town or city',
-    clear: 'Clear search',
     noMatchTitle: 'No venue matches “{{query}}”',
     noMatchMessage: 'Check the spelling, or try part of the name.',
     noCachedMatchMessage: 'Only your saved list can be searched right now.',

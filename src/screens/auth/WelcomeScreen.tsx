@@ -45,7 +45,7 @@ export function WelcomeScreen() {
             <Mark size={40} />
             <Text variant="title">{t('app.name')}</Text>
           </View>
-          <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant="display">
             {t('auth.headline')}
           </Text>
           <Text

@@ -7,7 +7,8 @@ import {Button, Text, TrackRow, useLayoutMode} from '../../components';
 import {selectAttempt} from '../../features/browse/queueAttemptsSlice';
 import {useAppSelector} from '../../store/hooks';
 import {spacing} from '../../theme';
-import {describeArtist, describeTrack} from './describeTrack';
+import {formatArtist} from '../../utils/format';
+import {describeTrack} from './describeTrack';
 
 export type QueueMarker = 'own' | 'queued' | 'playing';
 
@@ -52,10 +53,10 @@ export const BrowseRow = memo(function BrowseRow({
             <Text variant="caption" weight="bold" color="accentText">
               {t(`browse.row.${marker}`)}
             </Text>
-            {` · ${describeArtist(track, t)}`}
+            {` · ${formatArtist(track)}`}
           </>
         ) : (
-          describeTrack(track, t)
+          describeTrack(track)
         )
       }
       trailing={

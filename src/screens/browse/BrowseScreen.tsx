@@ -1,7 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {EmptyState, ErrorState, Screen, SearchField} from '../../components';
+import {
+  EmptyState,
+  ErrorState,
+  OfflineState,
+  Screen,
+  SearchField,
+} from '../../components';
 import {useTrackList} from '../../features/browse/useTrackList';
 import {useTrackSelection} from '../../features/browse/useTrackSelection';
 import {useVenueSession} from '../../features/browse/useVenueSession';
@@ -49,13 +55,7 @@ export function BrowseScreen({route}: RootStackScreenProps<'Browse'>) {
       );
     }
     if (isOffline) {
-      return (
-        <EmptyState
-          icon="cloud-off-outline"
-          title={t('common.offlineTitle')}
-          message={t('browse.offlineEmptyMessage')}
-        />
-      );
+      return <OfflineState message={t('browse.offlineEmptyMessage')} />;
     }
     if (list.hasLoadFailed || (!snapshot && live.isError)) {
       return (

@@ -3,7 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Track} from '../../api/types';
-import {announceMessage, Artwork, Banner, Sheet, Text} from '../../components';
+import {
+  announceMessage,
+  Artwork,
+  Banner,
+  OfflineBanner,
+  Sheet,
+  Text,
+} from '../../components';
 import {isQueued, useQueueRequest} from '../../features/browse/useQueueRequest';
 import type {SheetExit} from '../../features/browse/useTrackSelection';
 import {selectIsOffline} from '../../store/deviceSlice';
@@ -69,17 +76,12 @@ export function QueueSheet({venueId, track, visible, onExit, onClosed}: Props) {
                 {track.title}
               </Text>
               <Text color="textSecondary" numberOfLines={2}>
-                {describeTrack(track, t)}
+                {describeTrack(track)}
               </Text>
             </View>
           </View>
           {isOffline && step.kind === 'review' && (
-            <Banner
-              tone="warning"
-              icon="cloud-off-outline"
-              title={t('common.offlineTitle')}
-              message={t('browse.offlineMessage')}
-            />
+            <OfflineBanner message={t('browse.offlineMessage')} />
           )}
           {notices.map(notice => (
             <Banner key={notice.title} {...notice} />

@@ -10,6 +10,7 @@ import {defaultRoutes} from '../../../test/fakes/defaultRoutes';
 import {FakeBilling} from '../../../test/fakes/FakeBilling';
 import {FakePurchaseServer} from '../../../test/fakes/FakePurchaseServer';
 import {pressButton} from '../../../test/interactions';
+import {advanceTime} from '../../../test/live';
 import {
   getCurrentRoute,
   renderApp,
@@ -151,7 +152,7 @@ describe('buying', () => {
     await pressButton(BUY_LABEL);
     await screen.findByText('12 credits added');
 
-    await act(() => jest.advanceTimersByTimeAsync(2000));
+    await advanceTime(2000);
 
     expect(getCurrentRoute()?.name).toBe('Discover');
   });

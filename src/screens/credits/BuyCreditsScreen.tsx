@@ -6,8 +6,8 @@ import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {
   Button,
   COIN_COLOR,
-  EmptyState,
   ErrorState,
+  OfflineState,
   Screen,
   ScreenHeader,
 } from '../../components';
@@ -86,13 +86,7 @@ function BuyCreditsContent({buyCredits, inlineActions}: ContentProps) {
     );
   }
   if (loadError && isOffline) {
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        title={t('credits.notices.offline.title')}
-        message={t('credits.notices.offline.message')}
-      />
-    );
+    return <OfflineState message={t('credits.notices.offline.message')} />;
   }
   if (loadError) {
     return (

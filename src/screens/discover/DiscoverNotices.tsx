@@ -2,7 +2,7 @@ import {isSameDay} from 'date-fns';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Banner, Button} from '../../components';
+import {Banner, Button, OfflineBanner} from '../../components';
 import {requestPosition} from '../../features/discover/locationSlice';
 import type {Discover} from '../../features/discover/useDiscover';
 import {useServices} from '../../services/context';
@@ -21,12 +21,7 @@ function StaleBanner({discover, staleSinceMs}: Props & {staleSinceMs: number}) {
     : formatPastTime(staleSinceMs, nowMs);
 
   return isOffline ? (
-    <Banner
-      tone="warning"
-      icon="cloud-off-outline"
-      title={t('common.offlineTitle')}
-      message={t('discover.stale.offlineMessage', {time})}
-    />
+    <OfflineBanner message={t('discover.stale.offlineMessage', {time})} />
   ) : (
     <Banner
       tone="warning"

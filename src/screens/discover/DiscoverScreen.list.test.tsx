@@ -9,15 +9,12 @@ import {
 } from '../../../test/discoverFixtures';
 import {errorResponse, pendingResponse} from '../../../test/fakes/FakeApi';
 import {pressButton} from '../../../test/interactions';
+import {advanceTime} from '../../../test/live';
 import {getCurrentRoute} from '../../../test/renderApp';
 
 const LOUNGE = buildVenueAt('Harbour Lounge', 120);
 const FOX = buildVenueAt('The Copper Fox', 800, {mode: 'paid'});
 const LANTERN = buildVenueAt('The Old Lantern', 50, {online: false});
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 test('lists online venues first, then by distance', async () => {
   await renderDiscover([LANTERN, FOX, LOUNGE]);

@@ -7,6 +7,7 @@ import {
   ErrorState,
   Icon,
   type IconName,
+  OfflineState,
   PressableScale,
   SectionHeader,
   Skeleton,
@@ -82,13 +83,7 @@ export function PlaceResults({search, onSelectPlace, onSelectNearMe}: Props) {
   const {places, query, status} = search;
 
   if (status === 'offline') {
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        title={t('common.offlineTitle')}
-        message={t('discover.places.offlineMessage')}
-      />
-    );
+    return <OfflineState message={t('discover.places.offlineMessage')} />;
   }
   if (status === 'failed') {
     return (

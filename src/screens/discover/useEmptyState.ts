@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import type {IconName} from '../../components';
+import type {Action, IconName} from '../../components';
 import {getEmptyMessage} from '../../features/discover/emptyMessages';
 import type {Discover} from '../../features/discover/useDiscover';
 
@@ -8,7 +8,7 @@ export type EmptyStateContent = {
   title: string;
   message: string;
   icon?: IconName;
-  action?: {label: string; onPress: () => void};
+  action?: Action;
 };
 
 type Handlers = {onClearSearch: () => void; onSearchArea: () => void};
@@ -41,7 +41,7 @@ export function useEmptyState(
       return {
         ...text,
         icon: 'magnify',
-        action: {label: t('discover.search.clear'), onPress: onClearSearch},
+        action: {label: t('common.clearSearch'), onPress: onClearSearch},
       };
     case 'noVenues':
       return {

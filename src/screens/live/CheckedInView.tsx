@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import type {MeCheckIn} from '../../api/types';
+import type {CheckIn} from '../../api/types';
 import {
   Button,
-  EmptyState,
   ErrorState,
   getCoverColor,
   getTrackColor,
+  OfflineState,
   Screen,
 } from '../../components';
 import {useCheckOut} from '../../features/live/useCheckOut';
@@ -22,7 +22,7 @@ import {OwnWaitHint} from './OwnWaitHint';
 import {StaleBanner} from './StaleBanner';
 import {UpNextList} from './UpNextList';
 
-export function CheckedInView({checkIn}: {checkIn: MeCheckIn}) {
+export function CheckedInView({checkIn}: {checkIn: CheckIn}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {snapshot, isStale} = useLive();
@@ -73,13 +73,7 @@ function MissingSnapshot() {
   const isOffline = useAppSelector(selectIsOffline);
 
   if (isOffline) {
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        title={t('common.offlineTitle')}
-        message={t('live.stale.noSnapshotMessage')}
-      />
-    );
+    return <OfflineState message={t('live.stale.noSnapshotMessage')} />;
   }
   return isError ? (
     <ErrorState

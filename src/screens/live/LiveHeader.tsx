@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {LiveSnapshot, MeCheckIn} from '../../api/types';
+import type {CheckIn, LiveSnapshot} from '../../api/types';
 import {
   Button,
   CreditBadge,
@@ -15,7 +15,7 @@ import {useGetMeQuery} from '../../features/profile/profileApi';
 import {createThemedStyles, radii, spacing} from '../../theme';
 
 type Props = {
-  checkIn: MeCheckIn;
+  checkIn: CheckIn;
   mode: LiveSnapshot['mode'] | undefined;
   onCheckOut: () => void;
 };

@@ -7,6 +7,7 @@ import {Artwork, Cover, Equalizer, Tag, Text} from '../../components';
 import {selectConnectionStatus} from '../../features/live/connectionSlice';
 import {useAppSelector} from '../../store/hooks';
 import {createThemedStyles, radii, spacing} from '../../theme';
+import {formatArtist} from '../../utils/format';
 import {FadeIn} from './FadeIn';
 import {NowPlayingLayout} from './NowPlayingLayout';
 import {IdleProgress, TrackProgress} from './TrackProgress';
@@ -70,9 +71,7 @@ export const NowPlayingCard = memo(function NowPlayingCard({
           {nowPlaying ? nowPlaying.track.title : t('live.betweenTracks.title')}
         </Text>
         <Text color="textSecondary" numberOfLines={nowPlaying ? 1 : 2}>
-          {nowPlaying
-            ? nowPlaying.track.artist || t('common.unknownArtist')
-            : idleMessage}
+          {nowPlaying ? formatArtist(nowPlaying.track) : idleMessage}
         </Text>
       </NowPlayingLayout>
     </FadeIn>

@@ -8,7 +8,7 @@ import {
 } from '../../features/live/announcements';
 import {truncateName} from './truncateName';
 
-export type AnnouncementText = {
+type AnnouncementText = {
   title: string;
   message: string;
   refund?: string;

@@ -8,6 +8,7 @@ import {
   EmptyState,
   ErrorState,
   List,
+  OfflineBanner,
   Screen,
   ScreenHeader,
 } from '../../components';
@@ -36,10 +37,7 @@ export function HistoryScreen<Item extends {id: string}>({
         onBack={onBack}
       />
       {isOffline && history.items !== undefined && (
-        <Banner
-          tone="warning"
-          icon="cloud-off-outline"
-          title={t('common.offlineTitle')}
+        <OfflineBanner
           message={t('profile.offlineMessage')}
           style={styles.offlineBanner}
         />

@@ -3,7 +3,7 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, ScrollView, StyleSheet} from 'react-native';
 
-import {Banner, Screen} from '../../components';
+import {Banner, OfflineBanner, Screen} from '../../components';
 import {useProfile} from '../../features/profile/useProfile';
 import {getErrorMessage} from '../../i18n';
 import type {TabScreenProps} from '../../navigation/types';
@@ -36,14 +36,7 @@ export function ProfileScreen({navigation}: TabScreenProps<'Profile'>) {
             tintColor={colors.textMuted}
           />
         }>
-        {isOffline && (
-          <Banner
-            tone="warning"
-            icon="cloud-off-outline"
-            title={t('common.offlineTitle')}
-            message={t('profile.offlineMessage')}
-          />
-        )}
+        {isOffline && <OfflineBanner message={t('profile.offlineMessage')} />}
         {!isOffline && error !== undefined && (
           <Banner
             tone="danger"

@@ -17,6 +17,7 @@ import {
   type FakeLocation,
 } from '../../../test/fakes/FakeLocation';
 import {pressButton} from '../../../test/interactions';
+import {advanceTime} from '../../../test/live';
 import {getCurrentRoute, renderApp} from '../../../test/renderApp';
 import type {Me} from '../../api/types';
 import type {PositionResult} from '../../services/location';
@@ -141,7 +142,7 @@ test('drops the distance refusal once the patron has walked closer', async () =>
   await screen.findByText('You’re 800 m away');
   location.position = {...getCoordinatesNorth(700), accuracyM: 10};
 
-  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await advanceTime(5000);
 
   expect(
     screen.getByText('100 m away, close enough to check in'),

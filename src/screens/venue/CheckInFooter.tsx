@@ -2,7 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Venue} from '../../api/types';
-import {Banner, Button, Icon, type IconName, Text} from '../../components';
+import {
+  Banner,
+  Button,
+  Icon,
+  type IconName,
+  OfflineBanner,
+  Text,
+} from '../../components';
 import {
   CHECK_IN_RADIUS_M,
   formatOutOfRangeDistance,
@@ -77,12 +84,7 @@ export function CheckInFooter({venue, isDeviceOffline, nowMs}: Props) {
   function renderStatus() {
     if (isDeviceOffline) {
       return (
-        <Banner
-          tone="warning"
-          icon="cloud-off-outline"
-          title={t('common.offlineTitle')}
-          message={t('venue.checkIn.deviceOfflineMessage')}
-        />
+        <OfflineBanner message={t('venue.checkIn.deviceOfflineMessage')} />
       );
     }
     if (!venue.online) {

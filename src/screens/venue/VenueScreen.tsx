@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, View} from 'react-native';
 
-import {EmptyState, ErrorState, Screen} from '../../components';
+import {EmptyState, ErrorState, OfflineState, Screen} from '../../components';
 import {useCurrentTime} from '../../features/discover/useCurrentTime';
 import {useVenue} from '../../features/venue/useVenue';
 import type {RootStackScreenProps} from '../../navigation/types';
@@ -58,13 +58,7 @@ export function VenueScreen({
       );
     }
     if (isOffline) {
-      return (
-        <EmptyState
-          icon="cloud-off-outline"
-          title={t('common.offlineTitle')}
-          message={t('venue.deviceOfflineMessage')}
-        />
-      );
+      return <OfflineState message={t('venue.deviceOfflineMessage')} />;
     }
     return error ? (
       <ErrorState title={t('venue.errorTitle')} error={error} onRetry={retry} />

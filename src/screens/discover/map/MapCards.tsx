@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 
 import type {Venue} from '../../../api/types';
 import {
+  type Action,
   Button,
   Card,
   Divider,
@@ -57,7 +58,7 @@ export function PinCard({venue, context, onOpen}: PinCardProps) {
 
 type ChoiceCardProps = {
   title: string;
-  action?: {label: string; onPress: () => void};
+  action?: Action;
   venues: Venue[];
   context: SummaryContext;
   onSelect: (venue: Venue) => void;
