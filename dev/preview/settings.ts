@@ -82,13 +82,11 @@ function createSettingsStore(): SettingsStore {
   return store;
 }
 
-/** Removes the parameters that it reads, so that a reload does not undo later changes. */
+/** Removes the `settings` parameter that it reads, so that a reload does not undo later changes. */
 function takeSettingsFromUrl(): Partial<PreviewSettings> {
   const url = new URL(location.href);
-  const apiUrl = url.searchParams.get('apiUrl');
   const settings = JSON.parse(url.searchParams.get('settings') ?? '{}');
-  url.searchParams.delete('apiUrl');
   url.searchParams.delete('settings');
   history.replaceState(null, '', url);
-  return {...settings, ...(apiUrl && {apiUrl})};
+  return settings;
 }

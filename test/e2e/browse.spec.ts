@@ -3,13 +3,11 @@ import {buildTrackRecord} from './support/tracks';
 
 test('lists only the 3 tracks of the active playlist', async ({
   app,
-  createVenue,
+  checkInAtNewVenue,
 }) => {
-  const venue = await createVenue({
+  await checkInAtNewVenue({
     playlistTrackIds: ['Neon Orchard', 'Paper Moons', 'Saltwater'],
   });
-  await app.register();
-  await app.checkIn(venue);
 
   await app.openBrowse();
 
@@ -21,11 +19,9 @@ test('lists only the 3 tracks of the active playlist', async ({
 
 test('reloads an open list when the playlist changes', async ({
   app,
-  createVenue,
+  checkInAtNewVenue,
 }) => {
-  const venue = await createVenue({playlistTrackIds: ['Saltwater']});
-  await app.register();
-  await app.checkIn(venue);
+  const venue = await checkInAtNewVenue({playlistTrackIds: ['Saltwater']});
   await app.openBrowse();
   await expect(app.getQueueButton('Saltwater')).toBeVisible();
 
@@ -37,7 +33,7 @@ test('reloads an open list when the playlist changes', async ({
 
 test('keeps the query, genre and scroll offset after a request', async ({
   app,
-  createVenue,
+  checkInAtNewVenue,
 }) => {
   const tracks = Array.from({length: 200}, (_, index) =>
     buildTrackRecord(
@@ -46,11 +42,9 @@ test('keeps the query, genre and scroll offset after a request', async ({
       index % 2 ? 'House' : 'Disco',
     ),
   );
-  const venue = await createVenue({
+  await checkInAtNewVenue({
     tracks: [buildTrackRecord('Morning', 'Mara Quill', 'Disco'), ...tracks],
   });
-  await app.register();
-  await app.checkIn(venue);
   await app.openBrowse();
   const searchField = app.page.getByLabel('Search title or artist');
   const genreChip = app.page.getByRole('radio', {name: 'Disco'});

@@ -41,11 +41,9 @@ test('refuses a check-in from 800 m away', async ({app, createVenue}) => {
 
 test('keeps the session and the check-in across a reload', async ({
   app,
-  createVenue,
+  checkInAtNewVenue,
 }) => {
-  const venue = await createVenue();
-  await app.register();
-  await app.checkIn(venue);
+  const venue = await checkInAtNewVenue();
 
   await app.page.reload();
   await app.openTab('Live');

@@ -23,10 +23,8 @@ async function listRequests(app: AppDriver): Promise<RequestRecord[]> {
 }
 
 test.describe('with no credits at a paid venue', () => {
-  test.beforeEach(async ({app, createVenue}) => {
-    const venue = await createVenue({mode: 'paid'});
-    await app.register();
-    await app.checkIn(venue);
+  test.beforeEach(async ({app, checkInAtNewVenue}) => {
+    await checkInAtNewVenue({mode: 'paid'});
     await app.openBrowse();
   });
 

@@ -3,11 +3,9 @@ import {expect, test} from './support/fixtures';
 test.describe('at a free venue', () => {
   test('shows a request as the patron’s own and blocks a second one', async ({
     app,
-    createVenue,
+    checkInAtNewVenue,
   }) => {
-    const venue = await createVenue();
-    await app.register();
-    await app.checkIn(venue);
+    await checkInAtNewVenue();
     await app.openBrowse();
 
     await app.queueTrack('Neon Orchard');
@@ -20,11 +18,9 @@ test.describe('at a free venue', () => {
 
   test('enables Queue again once the request has played', async ({
     app,
-    createVenue,
+    checkInAtNewVenue,
   }) => {
-    const venue = await createVenue();
-    await app.register();
-    await app.checkIn(venue);
+    const venue = await checkInAtNewVenue();
     await app.openBrowse();
     await app.queueTrack('Neon Orchard');
     await expect(app.getQueueButton('After the Rain')).toBeDisabled();
@@ -67,7 +63,7 @@ test.describe('with two patrons at one venue', () => {
     const venue = await createVenue({mode: 'paid'});
     for (const phone of [app, otherApp]) {
       await phone.register();
-      await phone.grantCredits('credits_5');
+      await phone.grantCredits();
       await phone.checkIn(venue);
     }
     await app.queueTrackFromLive('Neon Orchard');

@@ -18,7 +18,7 @@ export class AppDriver {
   readonly displayName = 'Robin Ashby';
   readonly email = `${randomUUID()}@example.com`;
   readonly password = 'correct horse battery';
-  /** Calls the server with the app's session. Set by `register` and `signIn`. */
+  /** Calls the server with the app's session. Set by `register`. */
   api = new ApiClient('');
   private readonly consoleProblems: string[] = [];
   private readonly allowedPatterns = [METRO_SOCKET_FAILURE];
@@ -54,8 +54,8 @@ export class AppDriver {
   /** Opens Welcome, at the test's origin and with location permission by default. */
   async open(settings: Partial<PreviewSettings> = {}) {
     const query = new URLSearchParams({
-      apiUrl: getApiUrl(),
       settings: JSON.stringify({
+        apiUrl: getApiUrl(),
         latitude: this.origin.lat,
         longitude: this.origin.lng,
         locationPermission: 'granted',
@@ -77,13 +77,17 @@ export class AppDriver {
     await this.open(settings);
     await this.getButton('Register').click();
     await this.page.getByLabel('Display name').fill(this.displayName);
-    await this.submitCredentials('Create account', this.password);
-  }
-
-  /** Signs in from Welcome. Ends on Discover. */
-  async signIn(password = this.password) {
-    await this.getButton('Sign in').click();
-    await this.submitCredentials('Sign in', password);
+    await this.page.getByLabel('E-mail', {exact: true}).fill(this.email);
+    await this.page.getByLabel('Password', {exact: true}).fill(this.password);
+    const tokenResponse = this.page.waitForResponse(
+      response =>
+        response.url().endsWith('/auth/token') &&
+        response.request().method() === 'POST',
+    );
+    await this.getButton('Create account').click();
+    const {token} = await (await tokenResponse).json();
+    this.api = new ApiClient(token);
+    await expect(this.page.getByRole('tab', {name: 'Profile'})).toBeVisible();
   }
 
   async openTab(name: 'Discover' | 'Live' | 'Profile' | 'Map' | 'List') {
@@ -167,19 +171,5 @@ export class AppDriver {
     return this.page
       .getByTestId('up-next-row')
       .filter({hasText: title, visible: true});
-  }
-
-  private async submitCredentials(buttonName: string, password: string) {
-    await this.page.getByLabel('E-mail', {exact: true}).fill(this.email);
-    await this.page.getByLabel('Password', {exact: true}).fill(password);
-    const tokenResponse = this.page.waitForResponse(
-      response =>
-        response.url().endsWith('/auth/token') &&
-        response.request().method() === 'POST',
-    );
-    await this.getButton(buttonName).click();
-    const {token} = await (await tokenResponse).json();
-    this.api = new ApiClient(token);
-    await expect(this.page.getByRole('tab', {name: 'Profile'})).toBeVisible();
   }
 }

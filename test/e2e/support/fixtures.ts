@@ -11,6 +11,8 @@ type Fixtures = {
   app: AppDriver;
   /** A second phone, with its own storage and patron. */
   otherApp: AppDriver;
+  /** Creates a venue, registers the patron of `app` and checks in there. Ends on Live. */
+  checkInAtNewVenue: (options?: VenueOptions) => Promise<VenueDriver>;
 };
 
 let originCount = 0;
@@ -48,6 +50,15 @@ export const test = base.extend<Fixtures>({
   otherApp: async ({browser, origin}, provide) => {
     const page = await browser.newPage();
     await provideApp(page, origin, provide).finally(() => page.close());
+  },
+
+  checkInAtNewVenue: async ({app, createVenue}, provide) => {
+    await provide(async options => {
+      const venue = await createVenue(options);
+      await app.register();
+      await app.checkIn(venue);
+      return venue;
+    });
   },
 });
 

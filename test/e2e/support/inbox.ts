@@ -2,7 +2,7 @@ import {expect} from '@playwright/test';
 
 import {getInboxUrl} from './addresses';
 
-export type ReceivedMail = {subject: string; text: string; html: string};
+type ReceivedMail = {text: string};
 
 /** Returns the newest mail to `address` once the SMTP sink has one. */
 export async function waitForMail(address: string): Promise<ReceivedMail> {

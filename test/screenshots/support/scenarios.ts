@@ -52,7 +52,7 @@ export async function requestTracks(
 ) {
   const {mode} = await venue.getSnapshot();
   const expectedCredits = mode === 'paid' ? 1 : 0;
-  // Events carry no owner. The app learns it from the snapshot that follows a reconnection.
+  // The snapshot that follows a reconnection signals that the app has seen the requests.
   await app.setPreviewSettings({isOnline: false});
   for (const trackId of trackIds) {
     await app.api.send('POST', '/queue', {

@@ -1,3 +1,4 @@
+import type {Page} from '../../../src/api/pagination';
 import type {LiveSnapshot, Track} from '../../../src/api/types';
 import {ApiClient} from '../../e2e/support/ApiClient';
 import type {TrackRecord} from '../../e2e/support/tracks';
@@ -9,7 +10,6 @@ export const SEED_POSITION = {latitude: 51.451, longitude: -2.595};
 const ALWAYS_OPEN_SLUGS = ['harbour-lounge', 'copper-fox', 'cafe-electrique'];
 
 type SeededTrack = TrackRecord & Pick<Track, 'artworkUrl'>;
-type TrackPage = {items: SeededTrack[]; nextCursor: string | null};
 
 function createPlayerClient(slug: string): ApiClient {
   return new ApiClient(`dev-${slug}`);
@@ -27,7 +27,7 @@ export async function areSeededVenuesPlaying(): Promise<boolean> {
 /** Returns the seeded tracks with their uploaded artwork. A track's id is its title. */
 export async function listSeededTracks(): Promise<SeededTrack[]> {
   const client = createPlayerClient('copper-fox');
-  let page = await client.send<TrackPage>('GET', '/player/tracks');
+  let page = await client.send<Page<SeededTrack>>('GET', '/player/tracks');
   const tracks = page.items;
   while (page.nextCursor) {
     page = await client.send('GET', `/player/tracks?cursor=${page.nextCursor}`);
