@@ -25,6 +25,7 @@ from jukepin.library.models import (
     PlaylistKind,
     derive_key,
 )
+from jukepin.library.summaries import build_tag_count_upsert
 from jukepin.library.writes import (
     CHUNK_SIZE,
     LibraryWrite,
@@ -56,6 +57,7 @@ async def refresh_track_entries(write: LibraryWrite, track_keys: Collection[UUID
     """Update the entries of changed tracks, and drop those whose rule no longer matches."""
     scope = build_key_filter(PlaylistEntry.track_key, track_keys)
     await _delete_unmatched_entries(write, scope)
+    await _subtract_tag_counts(write, scope)
     await _change_entries(
         write,
         update(PlaylistEntry)
@@ -88,22 +90,23 @@ async def replace_manual_entries(
     stored_positions = await _load_positions(write, playlist_key)
     for chunk in split_chunks(list(enumerate(track_ids))):
         positions = {derive_key(write.venue_id, track_id): index for index, track_id in chunk}
+        old_positions = {key: stored_positions.pop(key, None) for key in positions}
         changed_positions = {
-            key: position
-            for key, position in positions.items()
-            if stored_positions.pop(key, None) != position
+            key: new for key, new in positions.items() if new != old_positions[key]
         }
+        if moved_keys := [key for key in changed_positions if old_positions[key] is not None]:
+            await _subtract_tag_counts(write, _build_entry_filter(playlist_key, moved_keys))
         # Runs for an unchanged chunk too, which gives the event loop its turn.
         await _upsert_manual_entries(write, playlist_key, changed_positions)
 
     for removed_keys in split_chunks(list(stored_positions)):
-        await _change_entries(
-            write,
-            delete(PlaylistEntry).where(
-                PlaylistEntry.playlist_key == playlist_key,
-                build_key_filter(PlaylistEntry.track_key, removed_keys),
-            ),
-        )
+        scope = _build_entry_filter(playlist_key, removed_keys)
+        await _change_entries(write, delete(PlaylistEntry).where(scope))
+
+
+def _build_entry_filter(playlist_key: UUID, track_keys: Collection[UUID]) -> ColumnElement[bool]:
+    in_playlist = PlaylistEntry.playlist_key == playlist_key
+    return in_playlist & build_key_filter(PlaylistEntry.track_key, track_keys)
 
 
 async def _load_positions(write: LibraryWrite, playlist_key: UUID) -> dict[UUID, int | None]:
@@ -163,11 +166,20 @@ async def _delete_unmatched_entries(write: LibraryWrite, scope: ColumnElement[bo
     )
 
 
+async def _subtract_tag_counts(write: LibraryWrite, scope: ColumnElement[bool]) -> None:
+    """Call it before overwriting the entries in `scope`, which `_change_entries` counts again."""
+    entries = select(PlaylistEntry.playlist_key, PlaylistEntry.genre).where(scope).cte()
+    await write.session.execute(build_tag_count_upsert(entries, sign=-1))
+
+
 async def _change_entries(write: LibraryWrite, statement: Insert | Update | Delete) -> None:
-    """Execute `statement`, and record which playlists it changed."""
-    changed = statement.returning(PlaylistEntry.playlist_key).cte()
+    """Execute `statement`, update the tag counts, and record which playlists it changed."""
+    changed = statement.returning(PlaylistEntry.playlist_key, PlaylistEntry.genre).cte()
+    tag_count_upsert = build_tag_count_upsert(changed, sign=-1 if statement.is_delete else 1)
     rows = await write.session.execute(
-        select(changed.c.playlist_key, func.count()).group_by(changed.c.playlist_key)
+        select(changed.c.playlist_key, func.count())
+        .group_by(changed.c.playlist_key)
+        .add_cte(tag_count_upsert.cte())
     )
     for playlist_key, entry_count in rows:
         write.changed_entry_counts[playlist_key] += entry_count

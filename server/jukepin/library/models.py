@@ -29,6 +29,17 @@ class GenreCount(TypedDict):
     track_count: int
 
 
+class Library(Base):
+    """The row whose lock serializes every write to a venue's tracks and playlists."""
+
+    __tablename__ = "libraries"
+
+    venue_id: Mapped[UUID] = mapped_column(
+        ForeignKey("venues.id", ondelete="CASCADE"), primary_key=True
+    )
+    track_count: Mapped[int] = mapped_column(default=0)
+
+
 class LibraryTrack(Base):
     __tablename__ = "tracks"
     __table_args__ = (
@@ -102,3 +113,15 @@ class PlaylistEntry(Base):
     genre: Mapped[str]
     genre_keys: Mapped[list[str]] = mapped_column(ARRAY(Text))
     search_grams: Mapped[list[int]] = mapped_column(ARRAY(Integer))
+
+
+class PlaylistTag(Base):
+    """The number of a playlist's entries with one genre tag, so that no write recounts them."""
+
+    __tablename__ = "playlist_tags"
+
+    playlist_key: Mapped[UUID] = mapped_column(
+        ForeignKey("playlists.key", ondelete="CASCADE"), primary_key=True
+    )
+    genre: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    entry_count: Mapped[int]

@@ -44,10 +44,9 @@ async def upsert_tracks(write: LibraryWrite, tracks: list[TrackInput]) -> TrackU
         created_count += len(created_keys)
         updated_count += len(updated_keys)
 
-    if created_count:
-        track_count = await _count_tracks(write)
-        _check_track_limit(track_count)
-        write.check_statistics(created_count, track_count)
+    write.library.track_count += created_count
+    _check_track_limit(write.library.track_count)
+    write.check_statistics(created_count, write.library.track_count)
     await refresh_playlist_summaries(write)
     return TrackUpsertResult(
         created_count=created_count,
@@ -68,6 +67,7 @@ async def delete_tracks(write: LibraryWrite, track_ids: list[str]) -> list[str]:
             .returning(LibraryTrack.id)
             .execution_options(synchronize_session=False)
         )
+    write.library.track_count -= len(deleted_ids)
     await refresh_playlist_summaries(write)
     return deleted_ids
 
@@ -127,13 +127,6 @@ def _derive_columns(venue_id: UUID, track: TrackInput) -> dict[str, Any]:
         "artist_keys": build_artist_keys(track.artist),
         "genre_keys": genre_keys,
     }
-
-
-async def _count_tracks(write: LibraryWrite) -> int:
-    result = await write.session.execute(
-        select(func.count()).where(LibraryTrack.venue_id == write.venue_id)
-    )
-    return result.scalar_one()
 
 
 def _check_track_limit(track_count: int) -> None:

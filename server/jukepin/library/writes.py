@@ -7,20 +7,11 @@ from dataclasses import dataclass, field
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import (
-    BigInteger,
-    ColumnElement,
-    SQLColumnExpression,
-    Uuid,
-    any_,
-    func,
-    literal,
-    select,
-    text,
-)
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, any_, literal, text
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from jukepin.library.models import Library
 from jukepin.resources import Resources
 
 # The event loop serves other requests between chunks, so this bounds how long a sync holds it.
@@ -35,10 +26,14 @@ class LibraryWrite:
     """An open write to the library of one venue, and what it has changed so far."""
 
     session: AsyncSession
-    venue_id: UUID
+    library: Library
     # The number of added, updated and removed entries, by playlist key.
     changed_entry_counts: Counter[UUID] = field(default_factory=Counter)
     has_stale_statistics: bool = False
+
+    @property
+    def venue_id(self) -> UUID:
+        return self.library.venue_id
 
     def check_statistics(self, changed_row_count: int, total_row_count: int) -> None:
         """Schedule ANALYZE if the write made up at least half of a large library or playlist."""
@@ -55,9 +50,7 @@ async def open_library_write(resources: Resources, venue_id: UUID) -> AsyncItera
     """
     async with resources.library_write_semaphore:
         async with resources.transaction() as session:
-            lock_key = int.from_bytes(venue_id.bytes[:8], signed=True)
-            await session.execute(select(func.pg_advisory_xact_lock(literal(lock_key, BigInteger))))
-            write = LibraryWrite(session, venue_id)
+            write = LibraryWrite(session, await _lock_library(session, venue_id))
             yield write
 
         if write.has_stale_statistics:
@@ -78,6 +71,11 @@ def build_key_filter(
 ) -> ColumnElement[bool]:
     """Filter with one array parameter, which is cheaper to compile than an IN list."""
     return column == any_(build_key_array(keys))
+
+
+async def _lock_library(session: AsyncSession, venue_id: UUID) -> Library:
+    await session.execute(insert(Library).values(venue_id=venue_id).on_conflict_do_nothing())
+    return await session.get_one(Library, venue_id, with_for_update={"key_share": True})
 
 
 async def _refresh_statistics(resources: Resources) -> None:

@@ -1,0 +1,101 @@
+"""The stored counts follow every kind of write, since nothing recounts them."""
+
+from collections import Counter
+
+import pytest
+from alembic import command
+from hypothesis import HealthCheck, given, settings
+from hypothesis import strategies as st
+
+from jukepin.migration import build_alembic_config
+from tests.support.drivers import build_track, read_error, read_json
+from tests.support.library import (
+    activate_tagged_tracks,
+    browse_genres,
+    delete_tracks,
+    list_all_items,
+    put_smart_playlist,
+)
+
+track_ids = st.sampled_from(["a", "b", "c", "d"])
+genres = st.sampled_from(["Ska", "Dub", "Funk"])
+writes = st.one_of(
+    st.tuples(st.just("upsert"), st.dictionaries(track_ids, genres, min_size=1)),
+    st.tuples(st.just("delete"), st.lists(track_ids)),
+    st.tuples(st.just("manual"), st.lists(track_ids)),
+    st.tuples(st.just("smart"), st.lists(genres)),
+)
+
+
+async def apply_write(player, kind, values):
+    match kind:
+        case "upsert":
+            tracks = [build_track(track_id, genre=genre) for track_id, genre in values.items()]
+            read_json(await player.upsert_tracks(tracks))
+        case "delete":
+            read_json(await delete_tracks(player, values))
+        case "manual":
+            read_json(await player.put_playlist("main", trackIds=values))
+        case "smart":
+            await put_smart_playlist(player, genres=values)
+
+
+# One venue serves every example, so an error in a count would carry over to the next.
+@settings(max_examples=40, suppress_health_check=[HealthCheck.function_scoped_fixture])
+@given(write_sequence=st.lists(writes, min_size=3, max_size=6))
+async def test_genre_counts_equal_the_browsed_tracks(player, patron, write_sequence):
+    await player.send_heartbeat()
+    for kind, values in write_sequence:
+        await apply_write(player, kind, values)
+
+    tracks = await list_all_items(patron, f"/venues/{player.venue_id}/tracks")
+    assert dict(await browse_genres(patron, player)) == Counter(track["genre"] for track in tracks)
+
+
+async def test_reordering_a_playlist_keeps_its_total_count(player, patron):
+    await player.put_playlist("main", trackIds=["t3", "t2", "t1"])
+
+    assert (await patron.get_json(f"/venues/{player.venue_id}/tracks"))["totalCount"] == 3
+
+
+@pytest.fixture
+def limit_library_to_five_tracks(monkeypatch):
+    monkeypatch.setattr("jukepin.library.tracks.MAX_LIBRARY_TRACK_COUNT", 5)
+
+
+async def test_a_deletion_makes_room_in_a_full_library(player, limit_library_to_five_tracks):
+    await delete_tracks(player, ["t5", "unknown"])
+
+    assert (await player.upsert_tracks([build_track("t6")])).status_code == 200
+    assert (await player.upsert_tracks([build_track("t7")])).status_code == 422
+
+
+async def test_a_full_library_accepts_changed_tags(player, limit_library_to_five_tracks):
+    response = await player.upsert_tracks([build_track("t1", title="Retitled")])
+
+    assert read_json(response)["updatedCount"] == 1
+
+
+def rerun_count_migration(database_url):
+    config = build_alembic_config(database_url)
+    command.downgrade(config, "0006")
+    command.upgrade(config, "head")
+
+
+async def test_the_migration_counts_stored_tracks(
+    database_url, player, limit_library_to_five_tracks
+):
+    rerun_count_migration(database_url)
+
+    response = await player.upsert_tracks([build_track("t6")])
+
+    assert read_error(response) == (422, "library_limit_exceeded")
+
+
+async def test_the_migration_counts_stored_entries(database_url, player, patron):
+    await activate_tagged_tracks(player, "genre", ["Ska", "ska", "Dub"])
+    rerun_count_migration(database_url)
+
+    await delete_tracks(player, ["ska"])
+
+    assert await browse_genres(patron, player) == [("Dub", 1), ("Ska", 1)]
