@@ -18,6 +18,8 @@ SESSION_PARAMETERS = {
     "idle_in_transaction_session_timeout": "10s",
     # The default of 4 assumes a spinning disk, and sorts every match rather than read an index.
     "random_page_cost": 1.1,
+    # With the default of 4 MB, sorting a playlist of 50,000 tracks spills to disk.
+    "work_mem": "16MB",
     # Compiling a query takes longer than any request should.
     "jit": "off",
 }

@@ -42,9 +42,8 @@ async def search_playlist_tracks(
         *(PlaylistEntry.genre_keys.contains([key]) for key in genre_keys),
     ]
     query_grams = hash_query_grams(playlist.venue_id, query)
-    gram_filter = PlaylistEntry.search_grams.contains(
-        query_grams + hash_genre_grams(playlist.venue_id, genre_keys)
-    )
+    grams = query_grams + hash_genre_grams(playlist.venue_id, genre_keys)
+    gram_filter = PlaylistEntry.search_grams.contains([gram ^ playlist.gram_mask for gram in grams])
 
     total_count = None if query_grams else _find_stored_count(playlist, genre_keys)
     is_capped = False

@@ -9,6 +9,7 @@ from sqlalchemy import (
     Insert,
     Integer,
     Update,
+    and_,
     delete,
     func,
     literal,
@@ -34,14 +35,24 @@ from jukepin.library.writes import (
     split_chunks,
 )
 
+TRACK_GRAM = func.unnest(LibraryTrack.search_grams).column_valued("gram")
+MASKED_GRAMS = func.array(
+    select(TRACK_GRAM.bitwise_xor(LibraryPlaylist.gram_mask))
+    .correlate(LibraryTrack, LibraryPlaylist)
+    .scalar_subquery()
+)
+# The values that an entry takes from its track. A statement that uses them joins the playlist too.
 COPIED_COLUMNS = {
     "search_text": LibraryTrack.search_text,
-    "search_grams": LibraryTrack.search_grams,
+    "search_grams": MASKED_GRAMS,
     "sort_title": LibraryTrack.sort_title,
     "genre": LibraryTrack.genre,
     "genre_keys": LibraryTrack.genre_keys,
 }
 
+JOINS_TRACK_AND_PLAYLIST = and_(
+    PlaylistEntry.track_key == LibraryTrack.key, PlaylistEntry.playlist_key == LibraryPlaylist.key
+)
 RULE_MATCHES_TRACK = or_(
     LibraryPlaylist.genre_keys.overlap(LibraryTrack.genre_keys),
     LibraryPlaylist.artist_keys.overlap(LibraryTrack.artist_keys),
@@ -60,9 +71,7 @@ async def refresh_track_entries(write: LibraryWrite, track_keys: Collection[UUID
     await _subtract_tag_counts(write, scope)
     await _change_entries(
         write,
-        update(PlaylistEntry)
-        .where(scope, PlaylistEntry.track_key == LibraryTrack.key)
-        .values(COPIED_COLUMNS),
+        update(PlaylistEntry).where(scope, JOINS_TRACK_AND_PLAYLIST).values(COPIED_COLUMNS),
     )
 
 
@@ -126,9 +135,13 @@ async def _upsert_manual_entries(
         .table_valued("track_key", "position")
         .render_derived()
     )
-    rows = select(
-        LibraryTrack.key, literal(playlist_key), requested.c.position, *COPIED_COLUMNS.values()
-    ).join(requested, requested.c.track_key == LibraryTrack.key)
+    rows = (
+        select(
+            LibraryTrack.key, LibraryPlaylist.key, requested.c.position, *COPIED_COLUMNS.values()
+        )
+        .join_from(LibraryTrack, requested, requested.c.track_key == LibraryTrack.key)
+        .join(LibraryPlaylist, LibraryPlaylist.key == playlist_key)
+    )
     statement = insert(PlaylistEntry).from_select(
         ["track_key", "playlist_key", "position", *COPIED_COLUMNS], rows
     )
@@ -144,7 +157,7 @@ async def _upsert_manual_entries(
 async def _insert_matching_entries(write: LibraryWrite, *scope: ColumnElement[bool]) -> None:
     rows = (
         select(LibraryTrack.key, LibraryPlaylist.key, *COPIED_COLUMNS.values())
-        .join(LibraryPlaylist, RULE_MATCHES_TRACK)
+        .join_from(LibraryTrack, LibraryPlaylist, RULE_MATCHES_TRACK)
         .where(LibraryPlaylist.venue_id == write.venue_id, *scope)
     )
     statement = insert(PlaylistEntry).from_select(
@@ -158,8 +171,7 @@ async def _delete_unmatched_entries(write: LibraryWrite, scope: ColumnElement[bo
         write,
         delete(PlaylistEntry).where(
             scope,
-            PlaylistEntry.track_key == LibraryTrack.key,
-            PlaylistEntry.playlist_key == LibraryPlaylist.key,
+            JOINS_TRACK_AND_PLAYLIST,
             LibraryPlaylist.kind == PlaylistKind.SMART,
             ~RULE_MATCHES_TRACK,
         ),

@@ -1,8 +1,9 @@
 """The index terms of Browse: hashes of a track's characters, character pairs and genres.
 
 pg_trgm cannot serve queries of one or two characters, which every search starts with and which are
-whole words in Chinese and Japanese. Each venue has hashes of its own, so the cost of a search does
-not grow with other venues' libraries. The index only selects candidates for the exact filters.
+whole words in Chinese and Japanese. Each venue has hashes of its own, which each playlist masks, so
+the cost of a search does not grow with other libraries or playlists. The index only selects
+candidates for the exact filters.
 """
 
 from uuid import UUID

@@ -2,7 +2,7 @@ from enum import StrEnum
 from typing import TypedDict
 from uuid import UUID, uuid5
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, Text, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index, Integer, Text, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -75,6 +75,8 @@ class LibraryPlaylist(Base):
     id: Mapped[str] = mapped_column(Text(collation="C"))
     name: Mapped[str]
     kind: Mapped[PlaylistKind]
+    # XORed into the grams of its entries, so that a search reads no other playlist's.
+    gram_mask: Mapped[int] = mapped_column(Identity())
     track_count: Mapped[int] = mapped_column(default=0)
     genres: Mapped[list[GenreCount]] = mapped_column(JSONB, default=list)
     rule: Mapped[dict[str, list[str]] | None] = mapped_column(JSONB(none_as_null=True))

@@ -26,6 +26,7 @@ SELECT_ACTIVE_PLAYLIST = (
     .options(
         load_only(
             LibraryPlaylist.venue_id,
+            LibraryPlaylist.gram_mask,
             LibraryPlaylist.track_count,
             LibraryPlaylist.genres,
             raiseload=True,

@@ -2,9 +2,12 @@ from uuid import UUID
 
 from hypothesis import given, settings
 from hypothesis import strategies as st
+from sqlalchemy import select
 
 from jukepin.library.grams import hash_query_grams, hash_text_grams
+from jukepin.library.models import PlaylistEntry
 from jukepin.text import normalize_search_text
+from tests.support.drivers import read_json
 from tests.support.search import matches_query
 
 VENUE_ID = UUID(int=1)
@@ -29,3 +32,13 @@ def test_two_venues_share_no_gram():
     grams = hash_text_grams(VENUE_ID, "saltwater")
 
     assert set(grams).isdisjoint(hash_text_grams(UUID(int=2), "saltwater"))
+
+
+async def test_two_playlists_index_a_track_under_different_grams(resources, player):
+    read_json(await player.put_playlist("main", trackIds=["t1"]))
+    read_json(await player.put_playlist("late", trackIds=["t1"]))
+
+    async with resources.read() as session:
+        main_grams, late_grams = await session.scalars(select(PlaylistEntry.search_grams))
+
+    assert set(main_grams).isdisjoint(late_grams)
