@@ -1,15 +1,16 @@
 """Reads of single tracks and playlists."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import JSON, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jukepin.artwork.urls import format_artwork_url, parse_upload_url
 from jukepin.library.models import LibraryPlaylist, LibraryTrack, PlaylistEntry, derive_key
 from jukepin.library.schemas import Track
+from jukepin.venues.models import Venue
 
 TRACK_COLUMNS = (
     LibraryTrack.id,
@@ -20,13 +21,18 @@ TRACK_COLUMNS = (
     LibraryTrack.artwork_url,
 )
 
-SELECT_TRACK = select(*TRACK_COLUMNS).where(LibraryTrack.key == bindparam("track_key"))
-SELECT_PLAYLIST_TRACK = SELECT_TRACK.join(PlaylistEntry).where(
-    PlaylistEntry.playlist_key == bindparam("playlist_key")
+HAS_TRACK_KEY = LibraryTrack.key == bindparam("track_key")
+SELECT_TRACK = select(*TRACK_COLUMNS).where(HAS_TRACK_KEY)
+PLAYLIST_TRACK = (
+    select(func.json_build_array(*TRACK_COLUMNS, type_=JSON))
+    .join_from(LibraryTrack, PlaylistEntry)
+    .where(HAS_TRACK_KEY, PlaylistEntry.playlist_key == bindparam("playlist_key"))
+    .scalar_subquery()
 )
+"""The track's TRACK_COLUMNS as one value, or null unless the playlist holds the track."""
 
 
-def build_track(row: Row[*tuple[Any, ...]]) -> Track:
+def build_track(row: Sequence[Any]) -> Track:
     """Build the schema from a row that starts with TRACK_COLUMNS."""
     track_id, title, artist, genre, duration_sec, artwork_url, *_ = row
     upload = parse_upload_url(artwork_url) if artwork_url else None
@@ -48,15 +54,9 @@ async def find_track(session: AsyncSession, venue_id: UUID, track_id: str) -> Tr
     return build_track(row) if row else None
 
 
-async def find_playlist_track(
-    session: AsyncSession, venue_id: UUID, playlist_id: str, track_id: str
-) -> Track | None:
-    keys = {
-        "track_key": derive_key(venue_id, track_id),
-        "playlist_key": derive_key(venue_id, playlist_id),
-    }
-    row = (await session.execute(SELECT_PLAYLIST_TRACK, keys)).one_or_none()
-    return build_track(row) if row else None
+def derive_active_playlist_key(venue: Venue) -> UUID | None:
+    playlist_id = venue.active_playlist_id
+    return None if playlist_id is None else derive_key(venue.id, playlist_id)
 
 
 async def find_playlist_name(session: AsyncSession, venue_id: UUID, playlist_id: str) -> str | None:

@@ -5,7 +5,6 @@ from uuid import UUID
 
 from jukepin.library import playlists, tracks
 from jukepin.library.errors import PlaylistInUseError
-from jukepin.library.models import derive_key
 from jukepin.library.schemas import (
     PlaylistInput,
     SavedPlaylist,
@@ -13,6 +12,7 @@ from jukepin.library.schemas import (
     TrackInput,
     TrackUpsertResult,
 )
+from jukepin.library.service import derive_active_playlist_key
 from jukepin.library.writes import LibraryWrite, open_library_write
 from jukepin.queue.transitions import reject_track_requests
 from jukepin.resources import Resources
@@ -70,7 +70,4 @@ async def delete_playlist(resources: Resources, venue_id: UUID, playlist_id: str
 
 
 def has_changed_active_playlist(write: LibraryWrite, venue: Venue) -> bool:
-    return (
-        venue.active_playlist_id is not None
-        and derive_key(venue.id, venue.active_playlist_id) in write.changed_entry_counts
-    )
+    return derive_active_playlist_key(venue) in write.changed_entry_counts
