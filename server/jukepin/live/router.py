@@ -8,10 +8,9 @@ from jukepin.auth.dependencies import PatronDep
 from jukepin.auth.sessions import authenticate_patron
 from jukepin.bearer import read_bearer_token
 from jukepin.checkins.errors import NotCheckedInError
-from jukepin.checkins.service import require_check_in
 from jukepin.errors import UnauthorizedError, describe_errors
 from jukepin.live.schemas import LiveSnapshot, SocketEvent
-from jukepin.live.snapshot import read_snapshot
+from jukepin.live.snapshot import read_patron_snapshot
 from jukepin.live.sockets import SocketEndpoint
 from jukepin.live.subscribers import Subscriber
 from jukepin.resources import Resources, ResourcesDep
@@ -26,9 +25,8 @@ router = APIRouter(tags=["live"])
 async def get_live_snapshot(
     venue_id: UUID, caller: PatronDep, resources: ResourcesDep
 ) -> LiveSnapshot:
-    async with resources.snapshot() as session:
-        await require_check_in(session, caller.patron_id, venue_id)
-        return await read_snapshot(session, venue_id, caller.patron_id)
+    async with resources.read() as session:
+        return await read_patron_snapshot(session, venue_id, caller.patron_id)
 
 
 async def authenticate_patron_socket(resources: Resources, websocket: WebSocket) -> Subscriber:

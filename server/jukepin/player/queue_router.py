@@ -7,7 +7,7 @@ from pydantic import Field, StringConstraints
 
 from jukepin.errors import InvalidRequestError, describe_errors
 from jukepin.live.schemas import QueueSnapshot
-from jukepin.live.snapshot import read_snapshot
+from jukepin.live.snapshot import read_player_snapshot
 from jukepin.player.dependencies import PlayerVenueId, create_player_router
 from jukepin.queue import errors, models, transitions
 from jukepin.queue.schemas import IdempotencyKey, QueueItem
@@ -47,8 +47,8 @@ def describe_item(item: models.QueueItem) -> QueueItem:
 
 @router.get("/queue")
 async def get_queue(venue_id: PlayerVenueId, resources: ResourcesDep) -> QueueSnapshot:
-    async with resources.snapshot() as session:
-        return await read_snapshot(session, venue_id)
+    async with resources.read() as session:
+        return await read_player_snapshot(session, venue_id)
 
 
 @router.post(
