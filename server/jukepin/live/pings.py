@@ -1,9 +1,10 @@
 """Pings carry the venue's version, and end the sockets that have lost their access."""
 
-from collections.abc import Collection
+from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, select
+from sqlalchemy import ARRAY, Row, Uuid, and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jukepin.auth.models import AuthSession
@@ -16,59 +17,61 @@ from jukepin.live.subscribers import CloseCode, Subscriber
 from jukepin.venues.models import Venue
 from jukepin.venues.service import IS_ONLINE
 
-# One array; IN would bind thousands of parameters.
-ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
-
-SELECT_VENUE_STATES = select(Venue.id, Venue.player_key_hash, Venue.version, IS_ONLINE).where(
-    Venue.id == ANY_ID
+# Two arrays; VALUES would bind thousands of parameters.
+SOCKETS = (
+    func.unnest(
+        bindparam("venue_ids", type_=ARRAY(Uuid)), bindparam("session_ids", type_=ARRAY(Uuid))
+    )
+    .table_valued("venue_id", "session_id", with_ordinality="number")
+    .render_derived()
 )
-SELECT_CHECKED_IN_VENUE_IDS = (
-    select(AuthSession.id, CheckIn.venue_id)
+IS_UNEXPIRED = AuthSession.expires_at > bindparam("now", callable_=get_now)
+
+# One row for each socket, in the order of the arrays.
+SELECT_SOCKET_STATES = (
+    select(
+        Venue.version,
+        IS_ONLINE.label("is_online"),
+        Venue.player_key_hash,
+        AuthSession.id.is_not(None).label("has_session"),
+        (CheckIn.venue_id == SOCKETS.c.venue_id).label("is_checked_in"),
+    )
+    .select_from(SOCKETS)
+    .outerjoin(Venue, Venue.id == SOCKETS.c.venue_id)
+    .outerjoin(AuthSession, and_(AuthSession.id == SOCKETS.c.session_id, IS_UNEXPIRED))
     .outerjoin(CheckIn, and_(CheckIn.patron_id == AuthSession.patron_id, IS_CURRENT))
-    .where(AuthSession.id == ANY_ID, AuthSession.expires_at > bindparam("now", callable_=get_now))
+    .order_by(SOCKETS.c.number)
 )
 
 
-async def ping_subscribers(session: AsyncSession, subscribers: Collection[Subscriber]) -> None:
-    """Ping or close each of `subscribers`, with two queries however many they are."""
-    identities = [subscriber.identity for subscriber in subscribers]
-    session_ids = {item.session_id for item in identities if isinstance(item, PatronIdentity)}
-    venue_ids_by_session = await read_checked_in_venue_ids(session, session_ids)
+async def ping_subscribers(session: AsyncSession, subscribers: Sequence[Subscriber]) -> None:
+    """Ping or close each of `subscribers`, with one query however many they are."""
+    parameters = {
+        "venue_ids": [subscriber.venue_id for subscriber in subscribers],
+        "session_ids": [get_session_id(subscriber) for subscriber in subscribers],
+    }
+    states = await session.execute(SELECT_SOCKET_STATES, parameters)
 
-    venue_ids = {subscriber.venue_id for subscriber in subscribers}
-    venue_rows = await session.execute(SELECT_VENUE_STATES, {"ids": list(venue_ids)})
-    key_hashes, pings = {}, {}
-    for venue_id, key_hash, version, online in venue_rows:
-        key_hashes[venue_id] = key_hash
-        ping = PingEvent(version=version, online=online, server_time=get_now())
-        pings[venue_id] = ping.model_dump_json()
-
-    for subscriber in subscribers:
-        if close_code := find_close_code(subscriber, venue_ids_by_session, key_hashes):
+    payloads_by_venue_id: dict[UUID, str] = {}
+    for subscriber, state in zip(subscribers, states, strict=True):
+        if close_code := find_close_code(subscriber, state):
             subscriber.request_close(close_code)
-        else:
-            subscriber.push_payload(pings[subscriber.venue_id])
+            continue
+        if subscriber.venue_id not in payloads_by_venue_id:
+            ping = PingEvent(version=state.version, online=state.is_online, server_time=get_now())
+            payloads_by_venue_id[subscriber.venue_id] = ping.model_dump_json()
+        subscriber.push_payload(payloads_by_venue_id[subscriber.venue_id])
 
 
-def find_close_code(
-    subscriber: Subscriber,
-    venue_ids_by_session: dict[UUID, UUID | None],
-    key_hashes: dict[UUID, bytes],
-) -> CloseCode | None:
+def get_session_id(subscriber: Subscriber) -> UUID | None:
+    identity = subscriber.identity
+    return identity.session_id if isinstance(identity, PatronIdentity) else None
+
+
+def find_close_code(subscriber: Subscriber, state: Row[*tuple[Any, ...]]) -> CloseCode | None:
     identity = subscriber.identity
     if not isinstance(identity, PatronIdentity):
-        is_key_current = key_hashes.get(identity.venue_id) == identity.key_hash
-        return None if is_key_current else CloseCode.UNAUTHORIZED
-    if identity.session_id not in venue_ids_by_session:
+        return None if identity.key_hash == state.player_key_hash else CloseCode.UNAUTHORIZED
+    if not state.has_session:
         return CloseCode.UNAUTHORIZED
-    if venue_ids_by_session[identity.session_id] != subscriber.venue_id:
-        return CloseCode.NOT_CHECKED_IN
-    return None
-
-
-async def read_checked_in_venue_ids(
-    session: AsyncSession, session_ids: set[UUID]
-) -> dict[UUID, UUID | None]:
-    """Map each valid session to the venue at which its patron is checked in, if any."""
-    rows = await session.execute(SELECT_CHECKED_IN_VENUE_IDS, {"ids": list(session_ids)})
-    return {row.id: row.venue_id for row in rows}
+    return None if state.is_checked_in else CloseCode.NOT_CHECKED_IN
