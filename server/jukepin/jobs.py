@@ -5,7 +5,6 @@ from collections.abc import Awaitable, Callable
 from typing import TypeVar
 
 from celery import current_app
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from jukepin.resources import Resources, open_resources
 
@@ -21,13 +20,3 @@ def run_job(job: Callable[[Resources], Awaitable[ResultT]]) -> ResultT:
             return await job(resources)
 
     return asyncio.run(run_with_resources())
-
-
-def run_transaction(use_case: Callable[[AsyncSession], Awaitable[None]]) -> None:
-    """Run a job that consists of one transaction."""
-
-    async def run_in_transaction(resources: Resources) -> None:
-        async with resources.transaction() as session:
-            await use_case(session)
-
-    run_job(run_in_transaction)

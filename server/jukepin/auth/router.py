@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Response
+from fastapi import APIRouter
 
 from jukepin.auth.authorization_codes import exchange_authorization_code
 from jukepin.auth.errors import InvalidAuthorizationCodeError
@@ -12,12 +12,9 @@ router = APIRouter(tags=["accounts"])
 @router.post(
     "/auth/token", responses=describe_errors(InvalidAuthorizationCodeError, MalformedBodyError)
 )
-async def create_token(
-    body: TokenRequest, response: Response, resources: ResourcesDep
-) -> TokenResponse:
+async def create_token(body: TokenRequest, resources: ResourcesDep) -> TokenResponse:
     """Exchange the one-time code from a hosted page for a session token."""
     token = await exchange_authorization_code(
         resources, code=body.code, code_verifier=body.code_verifier
     )
-    response.headers["Cache-Control"] = "no-store"
     return TokenResponse(token=token)

@@ -37,18 +37,6 @@ def change_balance(
     publish_patron_event(session, patron.id, BalanceEvent(credit_balance=patron.credit_balance))
 
 
-async def debit_request(
-    session: AsyncSession, patron: Patron, queue_item_id: UUID, credits: int
-) -> None:
-    change_balance(session, patron, -credits, LedgerCause.REQUEST, queue_item_id)
-
-
-async def refund_request(
-    session: AsyncSession, patron: Patron, queue_item_id: UUID, credits: int
-) -> None:
-    change_balance(session, patron, credits, LedgerCause.REQUEST_REFUND, queue_item_id)
-
-
 async def find_balance_mismatches(session: AsyncSession) -> list[BalanceMismatch]:
     """Compare in one statement, so that concurrent transactions cause no false mismatch."""
     ledger_sum = func.coalesce(func.sum(LedgerEntry.credit_change), 0)

@@ -67,5 +67,4 @@ def build_security_headers(redirect_uri: str | None) -> dict[str, str]:
         "X-Frame-Options": "DENY",
         "X-Content-Type-Options": "nosniff",
         "Referrer-Policy": "no-referrer",
-        "Cache-Control": "no-store",
     }

@@ -8,7 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from jukepin.checkins.errors import NotCheckedInError
 from jukepin.checkins.service import IS_CHECKED_IN
 from jukepin.clock import get_now
-from jukepin.credits.ledger import debit_request
+from jukepin.credits.ledger import change_balance
+from jukepin.credits.models import LedgerCause
 from jukepin.library.models import derive_key
 from jukepin.library.schemas import Track
 from jukepin.library.service import (
@@ -87,8 +88,7 @@ async def create_request(
 
     track = build_track(state.track)
     item = build_item(venue.id, track, state.position, idempotency_key, patron.id, credits)
-    if credits:
-        await debit_request(session, patron, item.id, credits)
+    change_balance(session, patron, -credits, LedgerCause.REQUEST, item.id)
     await insert_item(session, venue, item, state.end_position)
     publish_request_updated(session, item)
     return item

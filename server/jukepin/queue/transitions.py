@@ -8,7 +8,8 @@ from sqlalchemy import ColumnExpressionArgument, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jukepin.clock import get_now
-from jukepin.credits.ledger import refund_request
+from jukepin.credits.ledger import change_balance
+from jukepin.credits.models import LedgerCause
 from jukepin.patrons.service import lock_patrons
 from jukepin.queue.errors import (
     InvalidTransitionError,
@@ -121,7 +122,8 @@ async def reject_queue_items(
     for item in items:
         item.reject_reason = reason
         if item.patron_id and item.credits_spent:
-            await refund_request(session, payers[item.patron_id], item.id, item.credits_spent)
+            payer = payers[item.patron_id]
+            change_balance(session, payer, item.credits_spent, LedgerCause.REQUEST_REFUND, item.id)
     end_items(session, venue, items, QueueItemStatus.REJECTED)
 
 
