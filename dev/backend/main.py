@@ -21,7 +21,7 @@ def create_dev_app() -> ASGIApp:
         SubprotocolTokenMiddleware(app),
         allow_origins=DevSettings().preview_origins,
         allow_methods=["*"],
-        allow_headers=["Authorization", "Content-Type", "Idempotency-Key"],
+        allow_headers=["Authorization", "Content-Type", "Idempotency-Key", "Priority"],
         expose_headers=["Retry-After"],
     )
 

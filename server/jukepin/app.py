@@ -31,6 +31,7 @@ from jukepin.places import router as places
 from jukepin.player import library_router as player_library
 from jukepin.player import queue_router as player_queue
 from jukepin.player import venue_router as player_venue
+from jukepin.priority import PriorityMiddleware
 from jukepin.queue import router as queue
 from jukepin.resources import Services, open_resources
 from jukepin.settings import Settings
@@ -74,6 +75,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
             MalformedBodyError, BodyTooLargeError, InvalidRequestError, DatabaseUnavailableError
         ),
     )
+    app.add_middleware(PriorityMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     # A phone's HTTP stack would otherwise write responses to disk, where they outlive a logout.
     app.add_middleware(DefaultCacheControlMiddleware, directive="no-store")

@@ -11,6 +11,7 @@ from starlette.requests import HTTPConnection
 
 from jukepin.connections import Connections
 from jukepin.passwords import PasswordHasher
+from jukepin.priority import PriorityScheduler
 from jukepin.rate_limits import RateLimiter
 from jukepin.settings import Settings
 
@@ -33,6 +34,7 @@ class Resources(Connections):
         self.services = services
         self.rate_limiter = RateLimiter(settings, self.redis)
         self.password_hasher = PasswordHasher(settings)
+        self.scheduler = PriorityScheduler()
         # Leaves most of the connection pool to patrons, however many players are syncing.
         self.library_write_semaphore = asyncio.Semaphore(max(1, settings.database_pool_size // 5))
 

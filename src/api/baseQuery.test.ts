@@ -29,6 +29,30 @@ test('sends the session token', async () => {
   );
 });
 
+test('sends a refetch of cached data at low priority', async () => {
+  const {api, store} = await requestMe(buildMe());
+
+  await store.dispatch(
+    profileApi.endpoints.getMe.initiate(undefined, {forceRefetch: true}),
+  );
+
+  expect(
+    api.getRequests('GET /me').map(request => request.headers.priority),
+  ).toEqual([undefined, 'u=7']);
+});
+
+test('sends the retry of a failed first load at normal priority', async () => {
+  const {api, store} = await requestMe(networkFailure());
+
+  await store.dispatch(
+    profileApi.endpoints.getMe.initiate(undefined, {forceRefetch: true}),
+  );
+
+  expect(
+    api.getRequests('GET /me').map(request => request.headers.priority),
+  ).toEqual([undefined, undefined]);
+});
+
 test('sends no request while signed out', async () => {
   const {api, store} = await createTestStore({isSignedIn: false});
 

@@ -11,11 +11,11 @@ from redis import RedisError
 from sqlalchemy.exc import SQLAlchemyError
 
 from jukepin.events import RECHECK_PAYLOAD, TopicMessage, format_channel_name
+from jukepin.live.handshakes import HandshakeQueue
 from jukepin.live.pings import ping_subscribers
 from jukepin.live.subscribers import Subscriber
 from jukepin.resources import Resources
 
-CONCURRENT_HANDSHAKE_LIMIT = 1
 REDIS_POLL_TIMEOUT_SEC = 10
 RESTART_DELAY_SEC = 1
 
@@ -25,8 +25,7 @@ logger = structlog.get_logger()
 class EventHub:
     def __init__(self, resources: Resources) -> None:
         self.resources = resources
-        # Keeps a wave of reconnecting phones from taking every database connection.
-        self.handshake_limit = asyncio.Semaphore(CONCURRENT_HANDSHAKE_LIMIT)
+        self.handshake_queue = HandshakeQueue(resources.scheduler)
         self._subscribers_by_topic: defaultdict[str, set[Subscriber]] = defaultdict(set)
         self._recheck_subscribers: set[Subscriber] = set()
         self._recheck_requested = asyncio.Event()
@@ -84,7 +83,8 @@ class EventHub:
         while True:
             await self._recheck_requested.wait()
             self._recheck_requested.clear()
-            subscribers, self._recheck_subscribers = self._recheck_subscribers, set()
+            subscribers = list(self._recheck_subscribers)
+            self._recheck_subscribers.clear()
             try:
                 async with self.resources.read() as session:
                     await ping_subscribers(session, subscribers)

@@ -14,6 +14,9 @@ from jukepin.live.pings import ping_subscribers
 from jukepin.live.subscribers import CloseCode, Subscriber
 from jukepin.resources import Resources
 
+# Below the 25 s after which a client abandons a silent socket, so none is admitted in vain.
+HANDSHAKE_TIMEOUT_SEC = 20
+
 Authenticator = Callable[[Resources, WebSocket], Awaitable[Subscriber]]
 
 
@@ -34,18 +37,21 @@ class SocketEndpoint:
             except UnauthorizedError:
                 await websocket.close(CloseCode.UNAUTHORIZED)
                 return
-            except SQLAlchemyError:
+            except (SQLAlchemyError, TimeoutError):
                 await websocket.close(CloseCode.TRY_AGAIN_LATER)
                 return
 
             try:
-                await relay_payloads(websocket, subscriber)
+                await relay_payloads(websocket, send, subscriber)
             finally:
                 hub.unsubscribe(subscriber)
 
     async def _open_subscription(self, hub: EventHub, websocket: WebSocket) -> Subscriber:
         """Subscribe the caller, and buffer the first ping or set the close code."""
-        async with hub.handshake_limit:
+        async with (
+            asyncio.timeout(HANDSHAKE_TIMEOUT_SEC),
+            hub.handshake_queue.run_handshake(websocket.scope["path"]),
+        ):
             subscriber = await self.authenticate(hub.resources, websocket)
             # Subscribing before the version is read leaves no moment in which events are lost.
             hub.subscribe(subscriber)
@@ -58,13 +64,13 @@ class SocketEndpoint:
         return subscriber
 
 
-async def relay_payloads(websocket: WebSocket, subscriber: Subscriber) -> None:
+async def relay_payloads(websocket: WebSocket, send: Send, subscriber: Subscriber) -> None:
     """Send until either side closes. Clients have nothing to say, so their frames are dropped."""
     if subscriber.close_code is not None:
         # Events buffered during the access check must not reach a caller who failed it.
         await websocket.close(subscriber.close_code)
         return
-    sender = asyncio.create_task(send_payloads(websocket, subscriber))
+    sender = asyncio.create_task(send_payloads(send, subscriber))
     try:
         while (await websocket.receive())["type"] != "websocket.disconnect":
             pass
@@ -72,8 +78,10 @@ async def relay_payloads(websocket: WebSocket, subscriber: Subscriber) -> None:
         sender.cancel()
 
 
-async def send_payloads(websocket: WebSocket, subscriber: Subscriber) -> None:
-    with suppress(WebSocketDisconnect):
+async def send_payloads(send: Send, subscriber: Subscriber) -> None:
+    """Use ASGI's `send`: Starlette's wrapper adds a tenth to the time of a large delivery."""
+    # ASGI specifies OSError for a send to a closed connection.
+    with suppress(OSError):
         while isinstance(message := await subscriber.pop_message(), str):
-            await websocket.send_text(message)
-        await websocket.close(message)
+            await send({"type": "websocket.send", "text": message})
+        await send({"type": "websocket.close", "code": message})

@@ -145,6 +145,19 @@ test('refetches after a reconnection, even at the same version', async () => {
   expect(api.getRequests(LIVE_ROUTE)).toHaveLength(2);
 });
 
+test('refetches at low priority after a reconnection', async () => {
+  const {api, closeSocket, emit} = await renderLive();
+
+  await closeSocket();
+  await advanceTime(MAX_FIRST_BACKOFF_MS);
+  await emit(buildPing(1));
+
+  const priorities = [LIVE_ROUTE, 'GET /me', 'GET /me/requests'].map(
+    route => api.getRequests(route).at(-1)?.headers.priority,
+  );
+  expect(priorities).toEqual(['u=7', 'u=7', 'u=7']);
+});
+
 test('stays stale when the socket drops during a refetch', async () => {
   const {api, closeSocket, emit, server, store} = await renderLive();
   const response = withQueue(server.snapshot, 2, ['A']);
