@@ -15,8 +15,8 @@ const DISPLAY_DURATIONS_MS: Record<Announcement['kind'], number> = {
 };
 
 /**
- * Returns the announcement to show now, and dismisses it after its display duration. In the
- * background and under a sheet it is held, and its duration starts again afterwards.
+ * Returns the announcement to show now, and dismisses it after its display duration. That
+ * duration starts again after time in the background or under a sheet.
  */
 export function useAnnouncement(): {
   announcement: Announcement | undefined;
@@ -25,9 +25,7 @@ export function useAnnouncement(): {
   const dispatch = useAppDispatch();
   const isSheetOpen = useIsSheetOpen();
   const announcement = useAppSelector(state =>
-    selectIsForeground(state) && !isSheetOpen
-      ? selectAnnouncements(state)[0]
-      : undefined,
+    selectIsForeground(state) ? selectAnnouncements(state)[0] : undefined,
   );
 
   const dismissAnnouncement = useCallback(() => {
@@ -37,14 +35,14 @@ export function useAnnouncement(): {
   }, [announcement, dispatch]);
 
   useEffect(() => {
-    if (announcement) {
+    if (announcement && !isSheetOpen) {
       const timer = setTimeout(
         dismissAnnouncement,
         DISPLAY_DURATIONS_MS[announcement.kind],
       );
       return () => clearTimeout(timer);
     }
-  }, [announcement, dismissAnnouncement]);
+  }, [announcement, dismissAnnouncement, isSheetOpen]);
 
   return {announcement, dismissAnnouncement};
 }

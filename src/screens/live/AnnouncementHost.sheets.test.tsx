@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
 
 import {buildRequestRecord} from '../../../test/builders';
 import {pressButton} from '../../../test/interactions';
@@ -9,6 +10,11 @@ import {
   rejectRequest,
   renderLive,
 } from '../../../test/live';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => {}),
+}));
 
 const REFUND_TEXT = '1 credit refunded';
 const request = buildRequestRecord({creditsSpent: 1});
@@ -31,11 +37,24 @@ function queryRefund() {
   return screen.queryByText(REFUND_TEXT, {includeHiddenElements: true});
 }
 
-test('shows no announcement under an open sheet', async () => {
+test('gives one haptic for an announcement that a sheet interrupts', async () => {
+  const {rejectPendingRequest} = await renderPendingRequest();
+  jest.mocked(Haptics.notificationAsync).mockClear();
+  await rejectPendingRequest();
+
+  await pressButton('Check out');
+  await pressButton('Stay checked in');
+
+  expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test('dismisses an announcement after its duration once the sheet has closed', async () => {
   const {rejectPendingRequest} = await renderPendingRequest();
   await pressButton('Check out');
-
   await rejectPendingRequest();
+
+  await pressButton('Stay checked in');
+  await advanceTime(10_000);
 
   expect(queryRefund()).toBeNull();
 });
