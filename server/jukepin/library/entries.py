@@ -68,11 +68,8 @@ async def refresh_track_entries(write: LibraryWrite, track_keys: Collection[UUID
     """Update the entries of changed tracks, and drop those whose rule no longer matches."""
     scope = build_key_filter(PlaylistEntry.track_key, track_keys)
     await _delete_unmatched_entries(write, scope)
-    await _subtract_tag_counts(write, scope)
-    await _change_entries(
-        write,
-        update(PlaylistEntry).where(scope, JOINS_TRACK_AND_PLAYLIST).values(COPIED_COLUMNS),
-    )
+    statement = update(PlaylistEntry).where(scope, JOINS_TRACK_AND_PLAYLIST).values(COPIED_COLUMNS)
+    await _change_entries(write, statement, overwritten_scope=scope)
 
 
 async def delete_track_entries(write: LibraryWrite, track_keys: Collection[UUID]) -> None:
@@ -103,10 +100,9 @@ async def replace_manual_entries(
         changed_positions = {
             key: new for key, new in positions.items() if new != old_positions[key]
         }
-        if moved_keys := [key for key in changed_positions if old_positions[key] is not None]:
-            await _subtract_tag_counts(write, _build_entry_filter(playlist_key, moved_keys))
+        moved_keys = [key for key in changed_positions if old_positions[key] is not None]
         # Runs for an unchanged chunk too, which gives the event loop its turn.
-        await _upsert_manual_entries(write, playlist_key, changed_positions)
+        await _upsert_manual_entries(write, playlist_key, changed_positions, moved_keys)
 
     for removed_keys in split_chunks(list(stored_positions)):
         scope = _build_entry_filter(playlist_key, removed_keys)
@@ -128,7 +124,7 @@ async def _load_positions(write: LibraryWrite, playlist_key: UUID) -> dict[UUID,
 
 
 async def _upsert_manual_entries(
-    write: LibraryWrite, playlist_key: UUID, positions: dict[UUID, int]
+    write: LibraryWrite, playlist_key: UUID, positions: dict[UUID, int], moved_keys: list[UUID]
 ) -> None:
     requested = (
         func.unnest(build_key_array(positions), literal(list(positions.values()), ARRAY(Integer)))
@@ -151,6 +147,7 @@ async def _upsert_manual_entries(
             index_elements=["track_key", "playlist_key"],
             set_={"position": statement.excluded.position},
         ),
+        overwritten_scope=_build_entry_filter(playlist_key, moved_keys) if moved_keys else None,
     )
 
 
@@ -178,15 +175,22 @@ async def _delete_unmatched_entries(write: LibraryWrite, scope: ColumnElement[bo
     )
 
 
-async def _subtract_tag_counts(write: LibraryWrite, scope: ColumnElement[bool]) -> None:
-    """Call it before overwriting the entries in `scope`, which `_change_entries` counts again."""
-    entries = select(PlaylistEntry.playlist_key, PlaylistEntry.genre).where(scope).cte()
-    await write.session.execute(build_tag_count_upsert(entries, sign=-1))
+async def _change_entries(
+    write: LibraryWrite,
+    statement: Insert | Update | Delete,
+    *,
+    overwritten_scope: ColumnElement[bool] | None = None,
+) -> None:
+    """Execute `statement`, update the tag counts, and record which playlists it changed.
 
+    `overwritten_scope` must select the stored entries that `statement` updates, if there are any.
+    """
+    tag_columns = (PlaylistEntry.playlist_key, PlaylistEntry.genre)
+    if overwritten_scope is not None:
+        overwritten = select(*tag_columns).where(overwritten_scope).cte()
+        await write.session.execute(build_tag_count_upsert(overwritten, sign=-1))
 
-async def _change_entries(write: LibraryWrite, statement: Insert | Update | Delete) -> None:
-    """Execute `statement`, update the tag counts, and record which playlists it changed."""
-    changed = statement.returning(PlaylistEntry.playlist_key, PlaylistEntry.genre).cte()
+    changed = statement.returning(*tag_columns).cte()
     tag_count_upsert = build_tag_count_upsert(changed, sign=-1 if statement.is_delete else 1)
     rows = await write.session.execute(
         select(changed.c.playlist_key, func.count())
