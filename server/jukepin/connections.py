@@ -45,7 +45,7 @@ class Connections:
         return self._create_session(bind=self._autocommit_engine)
 
     @asynccontextmanager
-    async def search(self) -> AsyncIterator[AsyncSession]:
+    async def read_unprepared(self) -> AsyncIterator[AsyncSession]:
         """Open a read session in which PostgreSQL plans each statement for its own values.
 
         A prepared statement can settle on one plan, and the index that suits a rare word is

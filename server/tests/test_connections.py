@@ -16,13 +16,13 @@ async def is_prepared_after_repeats(session):
     return await session.scalar(COUNT_PREPARED, {"statement": REPEATED_QUERY.text}) == 1
 
 
-async def test_a_search_session_prepares_no_statement(resources):
-    async with resources.search() as session:
+async def test_an_unprepared_session_prepares_no_statement(resources):
+    async with resources.read_unprepared() as session:
         assert not await is_prepared_after_repeats(session)
 
 
-async def test_a_connection_prepares_again_after_a_search(resources):
-    async with resources.search():
+async def test_a_connection_prepares_again_after_an_unprepared_session(resources):
+    async with resources.read_unprepared():
         pass
 
     async with resources.read() as session:

@@ -29,7 +29,7 @@ async def list_venues(
     q: SearchQuery = "",
 ) -> VenueList:
     """Up to 200 venues: online first, then nearest; by name when there are no coordinates."""
-    async with resources.search() as session:
+    async with resources.read_unprepared() as session:
         if lat is not None and lng is not None:
             origin = Coordinates(lat, lng)
             venues = await service.list_venues_by_distance(session, origin, radius_m, q)

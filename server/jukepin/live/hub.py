@@ -86,7 +86,8 @@ class EventHub:
             subscribers = list(self._recheck_subscribers)
             self._recheck_subscribers.clear()
             try:
-                async with self.resources.read() as session:
+                # The plan that suits a handshake's single socket can be quadratic in thousands.
+                async with self.resources.read_unprepared() as session:
                     await ping_subscribers(session, subscribers)
             except SQLAlchemyError as error:
                 logger.warning("socket_ping_failed", error=str(error))

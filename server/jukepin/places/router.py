@@ -12,5 +12,5 @@ router = APIRouter(tags=["discovery"], responses=describe_errors(UnauthorizedErr
 
 @router.get("/places")
 async def list_places(q: SearchQuery, _: PatronDep, resources: ResourcesDep) -> PlaceList:
-    async with resources.search() as session:
+    async with resources.read_unprepared() as session:
         return PlaceList(items=await search_places(session, q))
