@@ -5,7 +5,7 @@ refetches of 1,000 reconnecting phones would slow every other request on the wor
 """
 
 import asyncio
-from collections.abc import AsyncIterator, Callable, Iterator
+from collections.abc import AsyncIterator, Iterator
 from contextlib import ExitStack, asynccontextmanager, contextmanager, suppress
 
 from starlette.datastructures import Headers
@@ -15,10 +15,11 @@ from starlette.types import ASGIApp, Receive, Scope, Send
 LOW_PRIORITY_PARAMETER = "u=7"
 # One can use the CPU while the other waits for the database.
 LOW_PRIORITY_SLOT_COUNT = 2
-# Bounds the wait for a slot and for normal requests together.
+# Low-priority work that has waited this long starts without a slot.
 MAX_DELAY_SEC = 2
-# Bounds the wait for normal requests, so that a worker that is never idle still makes progress.
-MAX_YIELD_SEC = 0.02
+# On a worker that is never idle, low-priority work waits this long once per grace period.
+MAX_YIELD_SEC = 0.05
+GRACE_PERIOD_SEC = 0.2
 # Work that takes longer is waiting for something else, such as an upload, and holds nothing up.
 MAX_HOLD_SEC = 0.05
 
@@ -29,13 +30,16 @@ class PriorityScheduler:
         self._normal_count = 0
         self._no_normal_work = asyncio.Event()
         self._no_normal_work.set()
+        self._grace_end_time = 0.0
 
     @contextmanager
     def run_normal_priority(self) -> Iterator[None]:
         """Run the block at once, and make low-priority work wait for it."""
         self._normal_count += 1
         self._no_normal_work.clear()
-        with release_on_exit_or_timeout(self._end_normal_work):
+        with ExitStack() as stack:
+            stack.callback(self._end_normal_work)
+            limit_hold_time(stack)
             yield
 
     @asynccontextmanager
@@ -45,12 +49,20 @@ class PriorityScheduler:
             with suppress(TimeoutError):
                 async with asyncio.timeout(MAX_DELAY_SEC):
                     await self._low_priority_slots.acquire()
-                    stack.enter_context(
-                        release_on_exit_or_timeout(self._low_priority_slots.release)
-                    )
-                    async with asyncio.timeout(MAX_YIELD_SEC):
-                        await self._no_normal_work.wait()
+                    stack.callback(self._low_priority_slots.release)
+                    await self._yield_to_normal_work()
+            limit_hold_time(stack)
             yield
+
+    async def _yield_to_normal_work(self) -> None:
+        loop = asyncio.get_running_loop()
+        if loop.time() < self._grace_end_time:
+            return
+        try:
+            async with asyncio.timeout(MAX_YIELD_SEC):
+                await self._no_normal_work.wait()
+        except TimeoutError:
+            self._grace_end_time = loop.time() + GRACE_PERIOD_SEC
 
     def _end_normal_work(self) -> None:
         self._normal_count -= 1
@@ -58,14 +70,10 @@ class PriorityScheduler:
             self._no_normal_work.set()
 
 
-@contextmanager
-def release_on_exit_or_timeout(release: Callable[[], None]) -> Iterator[None]:
-    """Call `release` once: when the block ends or after MAX_HOLD_SEC, whichever is first."""
-    with ExitStack() as stack:
-        stack.callback(release)
-        timer = asyncio.get_running_loop().call_later(MAX_HOLD_SEC, stack.close)
-        stack.callback(timer.cancel)
-        yield
+def limit_hold_time(stack: ExitStack) -> None:
+    """Run the callbacks of `stack` after MAX_HOLD_SEC, unless its block has ended by then."""
+    timer = asyncio.get_running_loop().call_later(MAX_HOLD_SEC, stack.close)
+    stack.callback(timer.cancel)
 
 
 class PriorityMiddleware:

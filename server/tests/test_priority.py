@@ -88,6 +88,18 @@ async def test_endless_normal_work_does_not_starve_a_job(
         await wait_until(lambda: jobs.started_indexes == [0])
 
 
+async def test_jobs_do_not_yield_during_the_grace_period(monkeypatch, scheduler, jobs):
+    with scheduler.run_normal_priority():
+        with monkeypatch.context() as patch:
+            patch.setattr("jukepin.priority.MAX_YIELD_SEC", 0.01)
+            async with scheduler.run_low_priority():
+                pass
+
+        await jobs.add_jobs(1)
+
+        assert jobs.started_indexes == [0]
+
+
 @pytest.mark.parametrize("timeout_name", ["MAX_HOLD_SEC", "MAX_DELAY_SEC"])
 async def test_endless_jobs_do_not_starve_a_later_one(monkeypatch, jobs, timeout_name):
     monkeypatch.setattr(f"jukepin.priority.{timeout_name}", 0.01)

@@ -12,5 +12,5 @@ async def run_ready_tasks():
 
 
 def disable_priority_timeouts(monkeypatch):
-    for name in ("MAX_DELAY_SEC", "MAX_YIELD_SEC", "MAX_HOLD_SEC"):
+    for name in ("MAX_DELAY_SEC", "MAX_YIELD_SEC", "MAX_HOLD_SEC", "GRACE_PERIOD_SEC"):
         monkeypatch.setattr(f"jukepin.priority.{name}", 3600)
