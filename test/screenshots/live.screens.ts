@@ -42,6 +42,8 @@ test('free venue', async ({app, recorder, createStockedVenue}) => {
 
   await app.getButton('Check out').click();
   await recorder.capture('live/check-out', 'Stay checked in');
+  await venue.rejectTrack('After the Rain', 'Skipped by staff');
+  await recorder.capture('live/banner-under-sheet', 'Skipped by staff');
 });
 
 test('paid venue', async ({app, recorder, createStockedVenue}) => {
